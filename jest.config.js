@@ -1,0 +1,25 @@
+const phone = platform => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/phone/**/*.test.js', `<rootDir>/tests/phone/**/*.test.${platform}.js`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@?expo|@react-navigation|@gluestack-ui|@gorhom|@bacons|@shopify|i18n-js|make-plural|react-error-boundary))'
+    ]
+});
+
+module.exports = {
+    projects: [
+        // axios cannot reach a local server under jest-expo, so logic runs on plain Node.
+        {
+            displayName: 'logic',
+            testEnvironment: 'node',
+            testMatch: ['<rootDir>/tests/**/*.test.js'],
+            testPathIgnorePatterns: ['<rootDir>/tests/phone/'],
+            transformIgnorePatterns: ['node_modules/(?!expo/virtual/)']
+        },
+        phone('ios'),
+        phone('android')
+    ],
+    testTimeout: 60000
+};
