@@ -6,7 +6,7 @@ const METRES_PER_DEGREE = 111000;
 const BESIDE_M = 120;
 const BESIDE_WHEN_NAMED_M = 450;
 const NAMES_A_STATION = /\b(stn|station|mrt|lrt)\b/i;
-const OTHER_KIND_OF_STATION = /\b(fire|police|power|pumping|pump|petrol|radio|bus|sub|railway|caltex|shell|esso|spc)[ -](stn|station)\b/i;
+const OTHER_KIND_OF_STATION = /\b(fire|police|power|pumping|petrol|svc|bus|sub|caltex|shell|esso|spc)[ -](stn|station)\b/i;
 
 export const STATIONS = network.stations.map(({ name, lat, lon, codes }) => ({
     name,
