@@ -1,0 +1,9 @@
+import { widgetTimeline } from '../../rules/widget';
+import { t } from '../../text';
+import { describeWidget } from './content';
+
+const minutesOf = bus => (bus.minutes > 0 ? t('widget.minutes', { count: bus.minutes }) : t('arriving'));
+
+/** The entries that targets/widget/Timeline.swift decodes. WidgetKit runs them by the phone's clock. */
+export const timelineEntries = (snapshot, phoneNow) => widgetTimeline(snapshot, phoneNow + snapshot.clockOffset)
+    .map(({ from, widget }) => ({ date: from - snapshot.clockOffset, ...describeWidget(snapshot, widget, minutesOf) }));
