@@ -1,4 +1,4 @@
-import { runningSeconds } from './timing';
+import { hopSeconds } from './timing';
 
 // Singapore is so small and so near the equator that a flat grid is right to 0.1%.
 const METRES_PER_DEGREE = 111195;
@@ -13,6 +13,9 @@ const LONGEST_TURN = 5000;
 
 export const toPoint = ({ lat, lon }) => ({ x: lon * METRES_PER_DEGREE, y: lat * METRES_PER_DEGREE });
 export const gap = (a, b) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+const CITY_HALL = toPoint({ lat: 1.293, lon: 103.852 });
+const BUSY_STOP = /\b(Stn|Int)\b/;
 
 /** A stop that the stop table lacks is put halfway between its known neighbours. */
 function pointsOf(route, stopsByCode) {
@@ -50,7 +53,8 @@ export function layOut(route, stopsByCode) {
 
         const straight = point && points[index - 1] ? gap(points[index - 1], point) : null;
         const road = roadMetres(route.stops[index - 1].distanceKm, route.stops[index].distanceKm, straight);
-        seconds += runningSeconds(road);
+        const busy = BUSY_STOP.test(stopsByCode.get(route.stops[index].stopCode)?.description ?? '');
+        seconds += hopSeconds({ road, straight, busy, fromCity: point ? gap(point, CITY_HALL) : Infinity });
 
         return { point, straight, road, seconds };
     });

@@ -1,58 +1,84 @@
 import { gap, toPoint } from './layout';
 
-const K = globalThis.K ?? {};
-const POSITION_ERROR = K.pe ?? 12;
-const BEND_SHARE = K.bs ?? 0.3;
-const USUAL_SLACK = K.us ?? 0.005;
-const END_SHARE = K.es ?? 0.2;
-const TAIL = K.tail ?? 4;
-const ETA_ERROR = K.ee ?? 0.35;
-const ETA_SLACK = K.sl ?? 90;
-const OFF_ROUTE = K.off ?? 150;
-const AT_STOP = 30;
-const JUST_PAST = 300;
-const DUE = 60;
+// How far a bus usually is from the straight line between two stops: this many metres on any road, plus a share
+// of the widest bend that the hop's length allows.
+const SIDE_METRES = 45;
+const BEND_SHARE = 0.3;
+// How far it is usually beyond either end of that line: the error of a fix, plus a share of the hop's detour.
+const END_METRES = 15;
+const DETOUR_SHARE = 0.2;
+// A position this far outside all that a hop's road could reach is not on it.
+const OFF_ROUTE_METRES = 150;
+// Roads wind, so no one point of a hop accounts for more than this share of its detour.
+const DETOUR_USED = 0.7;
+// LTA's time and the usual one differ by about this share, once the slack is added to both.
+const ETA_ERROR = 0.35;
+const ETA_SLACK_SECONDS = 90;
+// No bus is this many times faster than usual: a hop that would need it is the wrong one.
+const IMPOSSIBLY_FAST = 4;
 
-const surprise = deviations => (TAIL + 1) / 2 * Math.log(1 + deviations ** 2 / TAIL);
+const DUE_SECONDS = 60;
+const AT_STOP_METRES = 30;
+// A due bus stays listed for a while as it drives away.
+const JUST_PAST_METRES = 300;
 
-function fitHop(from, hop, position) {
-    const { point: to, straight, road } = hop;
-    const behind = gap(from, position);
-    const ahead = gap(position, to);
-    if (behind + ahead > road + 2 * OFF_ROUTE) return null;
+/** The negative log likelihood of an error, in units of its usual size. Student's t, so one odd clue rules nothing out. */
+const surprise = error => 2.5 * Math.log(1 + error ** 2 / 4);
+
+/** `{fraction, cost}` of a position on the hop that leads to `layout[index]`, or null if it cannot be on it. */
+function fitHop(layout, index, position) {
+    const { point, straight, road } = layout[index];
+    if (straight === null) return null;
+
+    const behind = gap(layout[index - 1].point, position);
+    const ahead = gap(position, point);
+    if (behind + ahead > straight + DETOUR_USED * (road - straight) + 2 * OFF_ROUTE_METRES) return null;
 
     const along = straight > 0 ? (behind ** 2 - ahead ** 2 + straight ** 2) / (2 * straight) : 0;
     const aside = Math.sqrt(Math.max(0, behind ** 2 - along ** 2));
-    const overshoot = Math.max(0, -along, along - straight);
-    const bend = Math.sqrt((road * (1 + USUAL_SLACK)) ** 2 - straight ** 2) / 2;
-    const fraction = behind / (behind + ahead || 1);
-    const spread = POSITION_ERROR + BEND_SHARE * bend * (END_SHARE + (1 - END_SHARE) * 4 * fraction * (1 - fraction));
-    const endSpread = POSITION_ERROR * (K.ep ?? 0.5) + (K.eb ?? 0.3) * (road - straight);
-    if (Math.hypot(aside, overshoot) > bend + OFF_ROUTE) return null;
+    const beyond = Math.max(0, -along, along - straight);
+    // The road lies within the ellipse that has the two stops as its foci.
+    const widestBend = Math.sqrt(road ** 2 - straight ** 2) / 2;
+    if (Math.hypot(aside, beyond) > widestBend + OFF_ROUTE_METRES) return null;
 
-    return { fraction, cost: Math.log(spread) + (K.lp ?? 0.5) * Math.log(road + POSITION_ERROR) + surprise(Math.hypot(aside / spread, overshoot / endSpread)) };
+    const fraction = behind / (behind + ahead || 1);
+    const sideSpread = SIDE_METRES + BEND_SHARE * widestBend * 4 * fraction * (1 - fraction);
+    const endSpread = END_METRES + DETOUR_SHARE * (road - straight);
+    // A long or wide hop would fit any position, so it pays for its size.
+    const size = Math.log(sideSpread * Math.sqrt(road + END_METRES));
+
+    return { fraction, cost: size + surprise(Math.hypot(aside / sideSpread, beyond / endSpread)) };
 }
 
-export function placeBus(layout, { startIndex, stopIndex }, departure, listedSeconds) {
+/**
+ * The likeliest place of a bus that is listed as `listedSeconds` from the rider's stop: `{bus, usualSeconds, cost}`,
+ * or null if no hop of its trip before that stop fits.
+ */
+export function placeBus(layout, { startIndex, stopIndex, endIndex }, departure, listedSeconds) {
     const position = toPoint(departure);
     const stop = layout[stopIndex];
     const fromStop = stop.point ? gap(stop.point, position) : Infinity;
+    const due = listedSeconds <= DUE_SECONDS;
     const atStop = { bus: { nextIndex: stopIndex, fraction: 1, stopsAway: 0 }, usualSeconds: 0, cost: 0 };
-    if (fromStop <= AT_STOP && (listedSeconds <= DUE || stopIndex === startIndex)) return atStop;
+    if (fromStop <= AT_STOP_METRES && (due || stopIndex === startIndex)) return atStop;
 
     let best = null;
     for (let nextIndex = startIndex + 1; nextIndex <= stopIndex; nextIndex++) {
-        const before = layout[nextIndex - 1];
-        const hop = layout[nextIndex];
-        const fit = hop.straight !== null && fitHop(before.point, hop, position);
+        const fit = fitHop(layout, nextIndex, position);
         if (!fit) continue;
 
-        const usualSeconds = stop.seconds - hop.seconds + (1 - fit.fraction) * (hop.seconds - before.seconds);
-        const cost = fit.cost + surprise(Math.log((listedSeconds + ETA_SLACK) / (usualSeconds + ETA_SLACK)) / ETA_ERROR);
-        if (!best || cost < best.cost) {
-            best = { bus: { nextIndex, fraction: fit.fraction, stopsAway: stopIndex - nextIndex + 1 }, usualSeconds, cost };
+        const { fraction } = fit;
+        const secondsRun = fraction * layout[nextIndex].seconds + (1 - fraction) * layout[nextIndex - 1].seconds;
+        const usualSeconds = stop.seconds - secondsRun;
+        const haste = (usualSeconds + ETA_SLACK_SECONDS) / (listedSeconds + ETA_SLACK_SECONDS);
+        const cost = fit.cost + surprise(Math.log(haste) / ETA_ERROR);
+        if (haste < IMPOSSIBLY_FAST && cost < (best?.cost ?? Infinity)) {
+            best = { bus: { nextIndex, fraction, stopsAway: stopIndex - nextIndex + 1 }, usualSeconds, cost };
         }
     }
+    if (!due || fromStop > JUST_PAST_METRES) return best;
 
-    return best ?? (listedSeconds <= DUE && fromStop <= JUST_PAST ? atStop : null);
+    const leaving = stopIndex < endIndex && fitHop(layout, stopIndex + 1, position);
+
+    return !best || (leaving && leaving.cost < best.cost) ? atStop : best;
 }

@@ -35,10 +35,9 @@ export function traceDepartures({ routes, stopsByCode, stopCode, departures, now
         if (!trip) return NOT_ON_ROUTE;
 
         const pace = paceOf(sightings.filter(other => other.bus && other.trip.route === trip.route));
-        // An overdue bus is still listed because it has not left yet.
-        const leavesAt = Math.max(departures[index].estimatedArrival, now);
+        const { estimatedArrival } = departures[index];
 
-        return { ...trip, bus, reason, laterTimes: laterTimes(layouts.get(trip.route), trip, leavesAt, pace) };
+        return { ...trip, bus, reason, laterTimes: laterTimes(layouts.get(trip.route), trip, { estimatedArrival, now, pace }) };
     });
 }
 
@@ -57,5 +56,5 @@ export function holdPosition(previousTrace, trace) {
     const sameVisit = previousTrace.route.direction === trace.route.direction && previousTrace.stopIndex === trace.stopIndex;
     const slip = before.nextIndex + before.fraction - trace.bus.nextIndex - trace.bus.fraction;
 
-    return sameVisit && slip > 0 && slip < JITTER_HOPS && before.nextIndex >= trace.startIndex ? { ...trace, bus: before } : trace;
+    return sameVisit && slip > 0 && slip < JITTER_HOPS ? { ...trace, bus: before } : trace;
 }

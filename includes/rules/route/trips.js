@@ -34,5 +34,7 @@ export function tripsFor(routes, stopCode, departure) {
 export function usualTrip(routes, stopCode, direction) {
     const trips = tripsFor(routes, stopCode, { visit: 1 });
 
-    return trips.find(trip => trip.route.direction === direction) ?? trips.find(trip => trip.stopIndex < trip.endIndex) ?? trips[0];
+    return trips.find(trip => trip.route.direction === direction)
+        ?? trips.find(trip => trip.stopIndex < trip.endIndex)
+        ?? trips[0];
 }
