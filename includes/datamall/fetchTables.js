@@ -1,0 +1,74 @@
+import { SECOND } from '../rules/time';
+import { parseRouteStops, parseServices, parseStops } from './parseTables';
+import { request, RequestFailure } from './request';
+
+const USUAL_PAGE_SIZE = 500;
+// DataMall starts to refuse above this.
+const PAGES_AT_ONCE = 6;
+const PAGE_TIMEOUT = 20 * SECOND;
+const RETRY_PAUSES = [300, 1500];
+// Today's tables take 11, 2 and 54 pages. Each row limit is about twenty times today's count.
+const MOST_PAGES = 1200;
+const TABLES = {
+    stops: { path: '/BusStops', parse: parseStops, mostRows: 100_000 },
+    services: { path: '/BusServices', parse: parseServices, mostRows: 20_000 },
+    routeStops: { path: '/BusRoutes', parse: parseRouteStops, mostRows: 500_000 }
+};
+
+async function fetchPage(table, skip, attempt = 0) {
+    try {
+        const { body, source } = await request(table.path, { $skip: skip }, PAGE_TIMEOUT);
+        if (!Array.isArray(body?.value)) throw new RequestFailure('delayed');
+
+        return { size: body.value.length, records: table.parse(body.value), source, firstRow: JSON.stringify(body.value[0]) };
+    } catch (error) {
+        // Parallel paging meets an occasional 500.
+        if (error.kind !== 'delayed' || attempt === RETRY_PAUSES.length) throw error;
+        await new Promise(resolve => setTimeout(resolve, RETRY_PAUSES[attempt]));
+
+        return fetchPage(table, skip, attempt + 1);
+    }
+}
+
+/**
+ * Downloads 'stops', 'services' or 'routeStops', and resolves to `{records, source}`. Pages are asked for ahead at a
+ * guessed size, but each is taken only where the one before it ended, so another page size loses no row.
+ */
+export async function fetchTable(name, onProgress) {
+    const table = TABLES[name];
+    const asked = new Map();
+    const pageAt = skip => {
+        if (!asked.has(skip)) {
+            asked.set(skip, fetchPage(table, skip));
+            // A page asked for ahead may never be awaited.
+            asked.get(skip).catch(() => {});
+        }
+
+        return asked.get(skip);
+    };
+
+    const pages = [];
+    let pageSize = USUAL_PAGE_SIZE;
+    let skip = 0;
+
+    while (pages.length < MOST_PAGES && skip <= table.mostRows) {
+        for (let ahead = 0; ahead < PAGES_AT_ONCE; ahead++) pageAt(skip + ahead * pageSize);
+        const page = await pageAt(skip);
+        // A server that ignores $skip would never end.
+        if (page.size > 0 && page.firstRow === pages.at(-1)?.firstRow) break;
+        pages.push(page);
+
+        const mayBeLast = page.size === 0 || (skip > 0 && page.size < pageSize);
+        if (mayBeLast && (await pageAt(skip + pageSize)).size === 0) {
+            return { records: pages.flatMap(({ records }) => records), source: pages[0].source };
+        }
+        // An empty page with rows after it is a hole.
+        if (page.size === 0) break;
+
+        pageSize = page.size;
+        skip += page.size;
+        onProgress?.(skip);
+    }
+
+    throw new RequestFailure('delayed');
+}

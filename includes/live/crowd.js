@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchCrowd } from '../datamall/fetchCrowd';
+import { DAY, MINUTE, startOfDay } from '../rules/time';
+import { readCrowd, replaceCrowd } from '../storage/crowd';
+import { now } from './clock';
+import { queryClient, repeating } from './queryClient';
+import { useSettings } from './settings';
+import { recoverTables } from './tables';
+
+// The crowd paths have a small quota, so a failure waits as long as a success.
+const POLL_EVERY = 10 * MINUTE;
+const NOTHING_YET = { readings: [], fetchedAt: 0, source: '', failure: null };
+
+const FRESH_FOR = {
+    live: () => POLL_EVERY,
+    // Just after midnight DataMall can still answer with yesterday's forecast, which must not be kept for the day.
+    forecast({ readings, fetchedAt }) {
+        const midnight = startOfDay(fetchedAt);
+
+        return readings.some(reading => reading.start >= midnight) ? midnight + DAY - fetchedAt : POLL_EVERY;
+    }
+};
+
+async function loadLine(kind, line) {
+    const stored = await readCrowd(kind, line).catch(() => NOTHING_YET);
+    const age = now() - stored.fetchedAt;
+    const left = FRESH_FOR[kind](stored) - age;
+    if (age >= 0 && left > 0 && stored.source === useSettings.getState().staticDataVersion) return { ...stored, wait: left };
+
+    try {
+        const fetched = { ...await fetchCrowd(kind, line), fetchedAt: now() };
+        replaceCrowd(kind, line, fetched).catch(recoverTables);
+
+        return { ...fetched, wait: FRESH_FOR[kind](fetched) };
+    } catch ({ kind: failure = 'delayed' }) {
+        return { ...stored, failure, wait: failure === 'offline' ? MINUTE / 2 : POLL_EVERY };
+    }
+}
+
+/** One line's 'live' or 'forecast' `{readings, fetchedAt, source, failure}`, or undefined. Asked for only while on screen. */
+export function useCrowd(kind, line, onScreen) {
+    return useQuery({
+        queryKey: ['crowd', kind, line],
+        queryFn: () => loadLine(kind, line),
+        enabled: onScreen,
+        ...repeating(({ wait }) => wait)
+    }, queryClient).data;
+}

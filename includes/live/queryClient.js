@@ -1,0 +1,31 @@
+import { focusManager, QueryClient } from '@tanstack/react-query';
+
+import { MINUTE, SECOND } from '../rules/time';
+import { isForeground, onForegroundChange } from './foreground';
+
+export const queryClient = new QueryClient({
+    // The default network mode would pause without a word when offline, and the rider has to be told.
+    defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 30 * MINUTE } }
+});
+
+/** react-query knows nothing of the app leaving the screen until it is told. */
+export function startQueries() {
+    focusManager.setFocused(isForeground());
+    onForegroundChange(inView => focusManager.setFocused(inView));
+    queryClient.mount();
+}
+
+/** Query options to fetch again `waitOf(data)` after the last fetch, however late a reader joins, and only in the foreground. */
+export function repeating(waitOf) {
+    const wait = ({ state }) => (state.data ? waitOf(state.data) : 0);
+
+    return {
+        staleTime: wait,
+        refetchInterval(query) {
+            if (query.state.fetchStatus !== 'idle') return false;
+            const waited = Math.max(0, Date.now() - query.state.dataUpdatedAt);
+
+            return Math.max(SECOND, wait(query) - waited);
+        }
+    };
+}

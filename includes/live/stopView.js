@@ -1,0 +1,40 @@
+import { useCallback, useMemo } from 'react';
+
+import { isKeyToBlame } from '../rules/polling';
+import { listServices } from '../rules/stopServices';
+import { sourceOf, viewRow } from '../rules/stopView';
+import { useStopPolls } from './arrivals';
+import { useAtNow } from './clock';
+import { useCalls, useTables } from './tables';
+
+export const namesFrom = stopsByCode => stopCode => stopsByCode.get(stopCode)?.description ?? '';
+
+/** A stop's polls, and its rows before the time of day is applied to them. */
+export function useStopServices(stopCode, onScreen) {
+    const polls = useStopPolls(stopCode, onScreen);
+    const calls = useCalls(stopCode);
+    const services = polls.board?.services;
+
+    return { polls, rows: useMemo(() => listServices(services ?? [], calls), [services, calls]) };
+}
+
+/** What a stop shows now: its `rows`, and the `source` and age of their times. */
+export function useStopView(stopCode, onScreen) {
+    const { polls, rows } = useStopServices(stopCode, onScreen);
+    const stopsByCode = useTables(tables => tables.stopsByCode);
+
+    return useAtNow(useCallback(now => {
+        const { board } = polls;
+        const source = sourceOf(polls, now);
+        const shown = rows.map(row => viewRow(row, board?.receivedAt ?? 0, namesFrom(stopsByCode), now));
+
+        return {
+            rows: shown,
+            source,
+            updatedAt: source === 'live' ? null : board?.receivedAt ?? null,
+            sample: board?.sample ?? false,
+            keyRefused: isKeyToBlame(polls),
+            noBuses: source === 'live' && shown.every(row => row.slots.length === 0)
+        };
+    }, [polls, rows, stopsByCode]));
+}
