@@ -1,1 +1,13 @@
-export default {};
+export default {
+    alertChannel: 'Bus alerts',
+    countdownChannel: 'Bus countdown',
+    bus: 'Bus %{serviceNo}',
+    busTo: 'Bus %{serviceNo} to %{destination}',
+    coming: '%{bus} is due at %{time}',
+    came: '%{bus} has reached the stop',
+    wasDue: '%{bus} was due at %{time}',
+    minutes: '%{count} min',
+    due: 'Due %{time}',
+    asOf: 'as of %{time}',
+    timetabled: 'Scheduled, not live'
+};
