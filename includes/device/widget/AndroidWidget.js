@@ -17,9 +17,9 @@ function Bus({ bus, color, colours }) {
 function Service({ service, color, colours }) {
     return (
         <FlexWidget style={styles.service}>
-            <Line text={service.serviceNo} style={{ ...styles.figure, color }} />
-            <FlexWidget style={styles.destination}>
-                <Line text={service.destinationName} style={{ ...styles.small, color }} />
+            <FlexWidget style={styles.name}>
+                <Line text={service.serviceNo} style={{ ...styles.figure, color }} />
+                {service.destinationName && <Line text={service.destinationName} style={{ ...styles.destination, color }} />}
             </FlexWidget>
             {service.buses.map((bus, slot) => <Bus key={slot} bus={bus} color={color} colours={colours} />)}
         </FlexWidget>
@@ -46,7 +46,7 @@ export function AndroidWidget({ content, colours, serviceCount, busCount }) {
                     ? <TextWidget text={notice} style={{ ...styles.notice, color }} />
                     : services.map((service, row) => <Service key={row} service={service} color={color} colours={colours} />)}
             </FlexWidget>
-            <TextWidget text={footer} maxLines={2} allowFontScaling={false} style={{ ...styles.small, color: colours.muted }} />
+            <TextWidget text={footer} maxLines={2} allowFontScaling={false} style={{ ...styles.footer, color: colours.muted }} />
         </FlexWidget>
     );
 }
@@ -58,9 +58,10 @@ const styles = {
     body: { width: 'match_parent', height: 0, flex: 1, justifyContent: 'center' },
     notice: { fontSize: 13 },
     service: { width: 'match_parent', height: 0, flex: 1, flexDirection: 'row', alignItems: 'center' },
-    destination: { width: 0, flex: 1, marginLeft: 4 },
+    name: { width: 0, flex: 1 },
+    destination: { fontSize: 9 },
     bus: { width: 58, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
     figure: { fontSize: 15, fontWeight: 'bold' },
     mark: { width: 14, fontSize: 10, textAlign: 'right' },
-    small: { fontSize: 11 }
+    footer: { fontSize: 11 }
 };
