@@ -46,13 +46,17 @@ function roadMetres(fromKm, toKm, straight) {
  */
 export function layOut(route, stopsByCode) {
     const points = pointsOf(route, stopsByCode);
+    // A distance that falls spoils the hop after it as well as the one before.
+    const distances = route.stops.map(({ distanceKm }, index) => (
+        distanceKm < route.stops[index - 1]?.distanceKm ? null : distanceKm
+    ));
     let seconds = 0;
 
     return points.map((point, index) => {
         if (index === 0) return { point, straight: null, road: 0, seconds };
 
         const straight = point && points[index - 1] ? gap(points[index - 1], point) : null;
-        const road = roadMetres(route.stops[index - 1].distanceKm, route.stops[index].distanceKm, straight);
+        const road = roadMetres(distances[index - 1], distances[index], straight);
         const busy = BUSY_STOP.test(stopsByCode.get(route.stops[index].stopCode)?.description ?? '');
         seconds += hopSeconds({ road, straight, busy, fromCity: point ? gap(point, CITY_HALL) : Infinity });
 

@@ -16,6 +16,10 @@ const ETA_ERROR = 0.35;
 const ETA_SLACK_SECONDS = 90;
 // No bus is this many times faster than usual: a hop that would need it is the wrong one.
 const IMPOSSIBLY_FAST = 4;
+// An expressway can stray this far from the line and more, but so much room fits anything: there the time must agree too.
+const STRAY_METRES = 500;
+const STRAY_TIME_RATIO = 1.7;
+const FARTHEST_STRAY_METRES = 2500;
 
 const DUE_SECONDS = 60;
 const AT_STOP_METRES = 30;
@@ -25,7 +29,7 @@ const JUST_PAST_METRES = 300;
 /** The negative log likelihood of an error, in units of its usual size. Student's t, so one odd clue rules nothing out. */
 const surprise = error => 2.5 * Math.log(1 + error ** 2 / 4);
 
-/** `{fraction, cost}` of a position on the hop that leads to `layout[index]`, or null if it cannot be on it. */
+/** `{fraction, strays, cost}` of a position on the hop that leads to `layout[index]`, or null if it cannot be on it. */
 function fitHop(layout, index, position) {
     const { point, straight, road } = layout[index];
     if (straight === null) return null;
@@ -39,15 +43,17 @@ function fitHop(layout, index, position) {
     const beyond = Math.max(0, -along, along - straight);
     // The road lies within the ellipse that has the two stops as its foci.
     const widestBend = Math.sqrt(road ** 2 - straight ** 2) / 2;
-    if (Math.hypot(aside, beyond) > widestBend + OFF_ROUTE_METRES) return null;
+    const fromLine = Math.hypot(aside, beyond);
+    if (fromLine > Math.min(widestBend + OFF_ROUTE_METRES, FARTHEST_STRAY_METRES)) return null;
 
     const fraction = behind / (behind + ahead || 1);
     const sideSpread = SIDE_METRES + BEND_SHARE * widestBend * 4 * fraction * (1 - fraction);
     const endSpread = END_METRES + DETOUR_SHARE * (road - straight);
     // A long or wide hop would fit any position, so it pays for its size.
     const size = Math.log(sideSpread * Math.sqrt(road + END_METRES));
+    const cost = size + surprise(Math.hypot(aside / sideSpread, beyond / endSpread));
 
-    return { fraction, cost: size + surprise(Math.hypot(aside / sideSpread, beyond / endSpread)) };
+    return { fraction, strays: fromLine > STRAY_METRES, cost };
 }
 
 /**
@@ -72,7 +78,8 @@ export function placeBus(layout, { startIndex, stopIndex, endIndex }, departure,
         const usualSeconds = stop.seconds - secondsRun;
         const haste = (usualSeconds + ETA_SLACK_SECONDS) / (listedSeconds + ETA_SLACK_SECONDS);
         const cost = fit.cost + surprise(Math.log(haste) / ETA_ERROR);
-        if (haste < IMPOSSIBLY_FAST && cost < (best?.cost ?? Infinity)) {
+        const timely = fit.strays ? Math.max(haste, 1 / haste) < STRAY_TIME_RATIO : haste < IMPOSSIBLY_FAST;
+        if (timely && cost < (best?.cost ?? Infinity)) {
             best = { bus: { nextIndex, fraction, stopsAway: stopIndex - nextIndex + 1 }, usualSeconds, cost };
         }
     }
