@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { DATAMALL_URL } from '../includes/rules/connection';
 import { startDataSource } from './stand-in/dataSource';
 import { DEFAULT_PORT } from './stand-in/http';
 
-const DATAMALL = 'https://datamall2.mytransport.sg/ltaodataservice';
 const projectRoot = path.resolve(__dirname, '..');
 
 /** Takes `--tables DIR` out of the arguments and leaves the rest for Expo. */
@@ -21,7 +21,9 @@ function splitArguments(args) {
 async function main() {
     const { tables, forExpo } = splitArguments(process.argv.slice(2));
     const mode = forExpo.includes('--no-dev') ? 'production' : 'development';
-    const source = await startDataSource({ projectRoot, mode, env: process.env, port: DEFAULT_PORT, tables, upstream: DATAMALL });
+    const source = await startDataSource({
+        projectRoot, mode, env: process.env, port: DEFAULT_PORT, tables, upstream: DATAMALL_URL
+    });
 
     console.log(source.hasKey
         ? `Real times from LTA DataMall${tables ? ' (--tables is for use without a key)' : ''}.`

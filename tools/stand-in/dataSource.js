@@ -1,5 +1,6 @@
 import { parseProjectEnv } from '@expo/env';
 
+import { readKey } from '../../includes/rules/connection';
 import { startForwarder } from '../forwarder';
 import { BASE_PATH } from './http';
 import { startStandIn } from './server';
@@ -11,7 +12,7 @@ import { startStandIn } from './server';
 export async function startDataSource({ projectRoot, mode, env, port, tables, upstream }) {
     // As in Expo, the environment wins over the .env files.
     const settings = { ...parseProjectEnv(projectRoot, { mode, systemEnv: env }).env, ...env };
-    const key = settings.EXPO_PUBLIC_DATAMALL_KEY?.trim();
+    const key = readKey(settings.EXPO_PUBLIC_DATAMALL_KEY ?? '');
 
     // Expo Go reaches the stand-in over the LAN.
     const startOn = at => (key ? startForwarder({ key, upstream, port: at }) : startStandIn({ tables, host: '0.0.0.0', port: at }));

@@ -1,4 +1,5 @@
-import { DAY, dayOfWeek, MINUTE, SECOND, startOfDay } from '../../includes/rules/time';
+import { serviceDay } from '../../includes/rules/serviceHours';
+import { MINUTE, SECOND } from '../../includes/rules/time';
 import { seededRandom } from '../seededRandom';
 import { DWELL, positionAfter, randomFor } from './network';
 import { writeService } from './wire';
@@ -10,7 +11,6 @@ const LOADS = ['SEA', 'SEA', 'SEA', 'SDA', 'SDA', 'LSD'];
 const TYPES = ['SD', 'SD', 'SD', 'DD', 'DD', 'DD', 'BD'];
 // Two trips that may be running late, and enough after them to fill three slots.
 const TRIPS_AROUND = [-1, 0, 1, 2, 3, 4];
-const HOURS_COLUMN = [2, 0, 0, 0, 0, 0, 1];
 
 function timetableOf(route) {
     const random = randomFor(route.serviceNo, route.direction);
@@ -39,15 +39,8 @@ function tripAt(timetable, number, now) {
     };
 }
 
-/** Whether a call's first and last bus allow a bus at this instant. A last bus after midnight belongs to the day before. */
-const isWithinHours = (call, instant) => [startOfDay(instant), startOfDay(instant) - DAY].some(midnight => {
-    const hours = call.hours[HOURS_COLUMN[dayOfWeek(midnight)]];
-    if (hours === null) return true;
-
-    const [first, last] = hours.map(minutes => midnight + minutes * MINUTE);
-
-    return instant >= first && instant <= (last < first ? last + DAY : last);
-});
+// Where the table cannot say, the bus runs.
+const isWithinHours = (call, instant) => serviceDay([call.hours], instant)?.running ?? true;
 
 function nextBuses(route, calls, now, serviceHours) {
     const timetable = timetableOf(route);
