@@ -11,22 +11,26 @@ const SPREAD = 22;
 // A bus leaves the list about this long after its ETA, give or take the same again.
 const LISTED_LATE = 45;
 const USUAL_HEADWAY = 720;
-const FASTEST_METRES_A_SECOND = 25;
-const POSITION_SLACK_METRES = 600;
+const BUNCHED_WITHIN = 2 * MINUTE;
+// Nine buses in ten go no faster than this from one poll to the next.
+const BRISK_METRES_A_SECOND = 6;
 
 const COST = {
     withdrawn: 6,
     pushedOut: 1,
     joinedBehind: Math.log(USUAL_HEADWAY),
+    joinedClose: Math.log(USUAL_HEADWAY) + 2,
     joinedAhead: Math.log(USUAL_HEADWAY) + 5,
-    overtook: 1,
+    overtook: 0.5,
     otherTrip: 7,
-    otherVehicle: 4,
-    tooFar: 3,
+    otherVehicle: 6,
+    otherPlan: 2.5,
+    otherLoad: 3,
+    tooFar: 4,
     lostPosition: 3
 };
 
-/** How far an ETA may have moved between the polls. It stops moving once the bus has come. */
+/** How far an ETA may have moved between the polls, counting only the time until the bus was due. */
 function expectedDrift(bus, { from, to }) {
     const minutes = Math.max(1, (Math.min(to, bus.estimatedArrival) - from) / MINUTE);
 
@@ -45,12 +49,15 @@ const differ = (a, b) => Boolean(a && b && a !== b);
 
 function costOfLooks(was, is, span) {
     const placed = [was, is].every(bus => Number.isFinite(bus.lat));
-    const reach = POSITION_SLACK_METRES + FASTEST_METRES_A_SECOND * (span.to - span.from) / SECOND;
+    const minutes = Math.max(1, (span.to - span.from) / MINUTE);
+    const gained = Math.max(0, was.estimatedArrival - is.estimatedArrival);
+    const reach = BRISK_METRES_A_SECOND * (minutes * MINUTE + gained) / SECOND;
 
     return (differ(was.visit, is.visit) || differ(was.destinationCode, is.destinationCode) ? COST.otherTrip : 0)
         // Until a bus sets off, its type is only what was planned.
-        + (differ(was.busType, is.busType) ? COST.otherVehicle / (was.monitored ? 1 : 2) : 0)
-        + (placed && metresBetween(was, is) > reach ? COST.tooFar : 0)
+        + (differ(was.busType, is.busType) ? (was.monitored ? COST.otherVehicle : COST.otherPlan) : 0)
+        + (differ(was.load, is.load) ? Math.max(0, COST.otherLoad - Math.log(minutes)) : 0)
+        + (placed ? Math.min(COST.tooFar, (metresBetween(was, is) / reach) ** 2 / 2) : 0)
         + (was.monitored && !is.monitored ? COST.lostPosition : 0);
 }
 
@@ -60,7 +67,8 @@ function costOfPair(was, is, span) {
     // Student's t with two degrees of freedom: real ETAs leap far more often than a bell curve allows.
     const drift = Math.log(Math.sqrt(8) * spread) + 1.5 * Math.log(1 + surprise ** 2 / 2);
     // A bus that was about due cannot be held up for long, since it has hardly any road left.
-    const stalled = surprise > 0 ? -Math.log(1 - 0.95 * chanceOfHavingLeft(was, span)) : 0;
+    const isBackOnTheRoad = surprise > 0 && is.estimatedArrival - span.to > MINUTE;
+    const stalled = isBackOnTheRoad ? -Math.log(1 - 0.95 * chanceOfHavingLeft(was, span)) : 0;
 
     return drift + stalled + costOfLooks(was, is, span);
 }
@@ -77,8 +85,10 @@ function costOfLeaving(bus, after, span) {
 function costOfJoining(bus, before, span) {
     const last = before[before.length - 1];
     const slack = expectedDrift(last, span).spread * SECOND;
+    const gap = bus.estimatedArrival - last.estimatedArrival;
+    if (gap < -slack) return COST.joinedAhead;
 
-    return bus.estimatedArrival >= last.estimatedArrival - slack ? COST.joinedBehind : COST.joinedAhead;
+    return gap < BUNCHED_WITHIN ? COST.joinedClose : COST.joinedBehind;
 }
 
 function cheapestPairing(before, after, span) {

@@ -79,7 +79,8 @@ export const tickingCountdown = {
     update: show,
     end: alertId => notifyKit.cancelNotification(countdownId(alertId)),
     async endAllBut(alertIds) {
-        const [shown, waiting] = await Promise.all([notifyKit.getDisplayedNotifications(), notifyKit.getTriggerNotificationIds()]);
+        const waiting = await notifyKit.getTriggerNotificationIds();
+        const shown = await notifyKit.getDisplayedNotifications();
         const leftovers = strayCountdowns([...shown.map(({ id }) => id), ...waiting], alertIds);
 
         await Promise.all(leftovers.map(id => notifyKit.cancelNotification(id)));

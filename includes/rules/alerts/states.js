@@ -86,7 +86,7 @@ export function afterListing(alert, sighting, now) {
 /** A good poll did not list the bus. While its service is still listed, the alert waits on the last known time. */
 export function afterAbsence(alert, { serviceListed }, now) {
     if (alert.ended || alert.gone) return alert;
-    // A bus that went missing while far off has not come just because its old time draws near.
+    // A service that vanished while the bus was far off has not brought it just because its old time draws near.
     const mayHaveCome = alert.missedPolls === 0 || alert.state === 'arrived';
     if (mayHaveCome && minutesLeft(alert, now) <= NEAR_MINUTES) return { ...alert, state: 'arrived', gone: true, stopsAway: null };
 
