@@ -29,6 +29,8 @@ module.exports = [
         indent: 4, quotes: 'single', semi: true, commaDangle: 'never', braceStyle: '1tbs', arrowParens: false, jsx: true
     }),
     {
+        // Imports are checked against the phone's module, which its browser twin follows.
+        settings: { 'import/resolver': { node: { extensions: ['.js', '.ios.js', '.ts', '.tsx'] } } },
         rules: {
             '@stylistic/arrow-parens': ['error', 'as-needed'],
             '@stylistic/jsx-one-expression-per-line': 'off',

@@ -1,10 +1,10 @@
 // Draws every image in assets/ from one bus mark. Needs `chromium` on PATH.
-import { execSync } from 'node:child_process';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
 import { PALETTES } from '../includes/theme/palette';
+import { chromiumOptions } from './chromium';
 
 const { light, dark } = PALETTES;
 
@@ -43,7 +43,7 @@ const svg = ({ scale, colour, ground = 'none', radius = 0 }) => `
     </svg>`;
 
 async function drawIcons() {
-    const browser = await chromium.launch({ executablePath: execSync('command -v chromium', { encoding: 'utf8' }).trim() });
+    const browser = await chromium.launch(chromiumOptions());
 
     try {
         for (const [name, image] of Object.entries(IMAGES)) {

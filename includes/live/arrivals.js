@@ -9,6 +9,7 @@ import { clockOffset, now, setClockOffset } from './clock';
 import { isForeground } from './foreground';
 import { showToast } from './notices';
 import { queryClient, repeating } from './queryClient';
+import { useSource } from './source';
 
 // A stop's one cache entry: its last good reply, and how the polls since have gone.
 const NOTHING_YET = { board: null, failure: null, failures: 0, restored: false };
@@ -23,8 +24,9 @@ async function fetchBoard(stopCode) {
     const { services, serverTime, source } = await fetchArrivals(stopCode);
     if (!services && expectsBuses(peekStop(stopCode).board, now())) throw new RequestFailure('delayed');
     setClockOffset(clockOffsetFrom({ serverTime, sentAt, receivedAt: Date.now() }, clockOffset()));
+    useSource.setState({ source });
 
-    return { stopCode, receivedAt: now(), sample: source !== '', source, services: services ?? [] };
+    return { stopCode, receivedAt: now(), sample: source !== '', services: services ?? [] };
 }
 
 async function poll(stopCode) {
@@ -60,15 +62,13 @@ export function restoreBoard(board) {
     queryClient.setQueryData(keyOf(board.stopCode), { ...NOTHING_YET, board, restored: true }, { updatedAt: 0 });
 }
 
-/** Calls `listener({board, failure})` after each poll of any stop, good or not. Returns how to stop. */
-export function onPoll(listener) {
-    return queryClient.getQueryCache().subscribe(({ query, action }) => {
-        if (query.queryKey[0] === ALL_STOPS[0] && action?.type === 'success' && !action.manual) listener(query.state.data);
+/** Calls `listener(board)` after each good poll of any stop. Returns how to stop. */
+export function onBoard(listener) {
+    return queryClient.getQueryCache().subscribe(({ query: { queryKey, state }, action }) => {
+        const polled = queryKey[0] === ALL_STOPS[0] && action?.type === 'success' && !action.manual;
+        if (polled && !state.data.failure) listener(state.data.board);
     });
 }
-
-/** Calls `listener(board)` after each good poll of any stop. Returns how to stop. */
-export const onBoard = listener => onPoll(({ board, failure }) => failure || listener(board));
 
 /** A browser says when its network comes or goes, and then times turn grey or live without waiting for a poll. */
 export const startArrivals = () => onlineManager.subscribe(() => isForeground() && refreshStops());

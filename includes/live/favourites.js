@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import { findFavourite, MOST_FAVOURITES } from '../rules/favourites';
+import { findFavourite, idsAfterMove, MOST_FAVOURITES } from '../rules/favourites';
 import { deleteFavourite, insertFavourite, readFavourites, storeFavouriteOrder } from '../storage/favourites';
 import { t } from '../text';
 import { now } from './clock';
@@ -54,5 +54,7 @@ export async function addFavourite(wanted) {
 }
 
 export const reorderFavourites = ids => store(storeFavouriteOrder(ids));
+
+export const moveFavourite = ({ id }, step) => reorderFavourites(idsAfterMove(useFavourites.getState().list, id, step));
 
 export const useIsFavourite = wanted => useFavourites(({ list }) => Boolean(findFavourite(list, wanted)));

@@ -17,6 +17,8 @@ const HEADING_STEP = 5;
 /** `permission` is 'unknown' until the phone has said, then 'undecided', 'granted' or 'denied'. */
 export const useLocation = create(() => ({ permission: 'unknown', fix: null }));
 
+export const isLocationOff = ({ permission }) => permission === 'denied' || permission === 'undecided';
+
 let stopWatching = null;
 
 function takeFix(fix) {
@@ -33,7 +35,9 @@ function renewWatch() {
 function takePermission(permission) {
     const locationGranted = permission === 'granted';
     useLocation.setState({ permission, ...(!locationGranted && { fix: null }) });
-    if (locationGranted !== useSettings.getState().locationGranted) changeSettings({ locationGranted, lastLat: null, lastLon: null });
+    if (locationGranted !== useSettings.getState().locationGranted) {
+        changeSettings({ locationGranted, lastLat: null, lastLon: null });
+    }
     renewWatch();
 }
 

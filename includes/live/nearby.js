@@ -1,9 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { chooseNearby } from '../rules/nearby';
+import { chooseNearby, isFarAway } from '../rules/nearby';
 import { watchStop } from './arrivals';
-import { useLocation } from './location';
+import { isLocationOff, useLocation } from './location';
 import { changeSettings, useSettings } from './settings';
 import { useTables } from './tables';
 
@@ -13,12 +13,12 @@ import { useTables } from './tables';
  */
 export const useNearby = create(() => ({ around: [], centre: null, isPlace: false, fromFix: false }));
 
-export const nearestStop = () => useNearby.getState().around[0]?.stop;
+const nearestStop = () => useNearby.getState().around[0]?.stop;
 
 function positionOfRider() {
-    const { permission, fix } = useLocation.getState();
+    const { fix } = useLocation.getState();
     const { lastLat: lat, lastLon: lon } = useSettings.getState();
-    if (permission === 'denied' || permission === 'undecided') return null;
+    if (isLocationOff(useLocation.getState())) return null;
     if (fix) return { lat: fix.lat, lon: fix.lon };
 
     return lat === null || lon === null ? null : { lat, lon };
@@ -26,16 +26,22 @@ function positionOfRider() {
 
 function update() {
     const { stops, stopsByCode } = useTables.getState();
-    // Until the whole table is here, the stored view stands.
-    if (stops.length === 0) return;
-
     const before = useNearby.getState();
-    const next = chooseNearby(stops, positionOfRider(), stopsByCode.get(useSettings.getState().placeCode));
+    const position = positionOfRider();
+    // Until the whole table is here, the stored view stands, unless location has since been refused.
+    if (stops.length === 0 && (before.isPlace || !isLocationOff(useLocation.getState()))) return;
+
+    const next = chooseNearby(stops, position, stopsByCode.get(useSettings.getState().placeCode));
     useNearby.setState(replaceEqualDeep(before, { ...next, fromFix: useLocation.getState().fix !== null }), true);
 }
 
 /** Makes a stop the rider's place, for whenever their position is of no use. */
 export const choosePlace = stopCode => changeSettings({ placeCode: stopCode, lastLat: null, lastLon: null });
+
+/** Whether the rider's position is of no use now, so that a chosen place would serve. */
+export const useNeedsPlace = () => useNearby(({ around, isPlace, fromFix }) => (
+    !fromFix || isPlace || around.length === 0 || isFarAway(around[0].distanceM)
+));
 
 /** Keeps Nearby's list right, and its first stop polled whatever screen is showing. */
 export function startNearby() {

@@ -6,10 +6,11 @@ import { reportStorageError, showToast } from './notices';
 
 export const useSettings = create(() => DEFAULT_SETTINGS);
 
-export function changeSettings(changes) {
+/** `quietly` is for a change that the rider did not ask for, and need not hear about if it cannot be stored. */
+export function changeSettings(changes, { quietly = false } = {}) {
     useSettings.setState(changes);
 
-    return writeSettings(useSettings.getState()).catch(reportStorageError);
+    return writeSettings(useSettings.getState()).catch(error => quietly || reportStorageError(error));
 }
 
 export async function loadSettings() {

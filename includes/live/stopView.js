@@ -3,6 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { isKeyToBlame } from '../rules/polling';
 import { listServices } from '../rules/stopServices';
 import { sourceOf, viewRow } from '../rules/stopView';
+import { isSameDay } from '../rules/time';
 import { useStopPolls } from './arrivals';
 import { useAtNow } from './clock';
 import { useCalls, useTables } from './tables';
@@ -31,8 +32,7 @@ export function useStopView(stopCode, onScreen) {
         return {
             rows: shown,
             source,
-            updatedAt: source === 'live' ? null : board?.receivedAt ?? null,
-            sample: board?.sample ?? false,
+            updated: board && source !== 'live' ? { at: board.receivedAt, today: isSameDay(board.receivedAt, now) } : null,
             keyRefused: isKeyToBlame(polls),
             noBuses: source === 'live' && shown.every(row => row.slots.length === 0)
         };

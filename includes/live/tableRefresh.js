@@ -3,11 +3,11 @@ import { RequestFailure } from '../datamall/request';
 import { isRefreshDue, tablesAgree } from '../rules/tableChecks';
 import { MINUTE, SECOND } from '../rules/time';
 import { replaceTables } from '../storage/tables';
-import { onBoard } from './arrivals';
 import { now } from './clock';
 import { afterFirstTimes } from './firstTimes';
 import { isForeground, onForegroundChange } from './foreground';
 import { changeSettings, useSettings } from './settings';
+import { useSource } from './source';
 import { loadStoredTables, publishTables, recoverTables, useTables } from './tables';
 
 const CHECK_EVERY = 10 * SECOND;
@@ -18,8 +18,6 @@ const STOPS_ON_A_ROUTE = 34;
 let running = null;
 let failures = 0;
 let lastTryAt = 0;
-// Where arrivals come from now. The stand-in's stops must not outlive a switch to real times, nor the reverse.
-let liveSource = null;
 
 /** Stops that replace nothing of use are shown at once, and stored without waiting for the routes. */
 async function adoptStops(stops, source) {
@@ -79,18 +77,15 @@ export function refreshTables() {
 
 function refreshIfDue() {
     const { lastRefreshAt, staticDataVersion } = useSettings.getState();
-    const due = !useTables.getState().hasRoutes || isRefreshDue(lastRefreshAt, now())
-        || (liveSource !== null && liveSource !== staticDataVersion);
+    // The stand-in's stops must not outlive a switch to real times, nor the reverse.
+    const switched = ![null, staticDataVersion].includes(useSource.getState().source);
+    const due = switched || !useTables.getState().hasRoutes || isRefreshDue(lastRefreshAt, now());
     const rested = Math.abs(Date.now() - lastTryAt) >= Math.min(CHECK_EVERY * 3 ** failures, LONGEST_PAUSE);
 
     if (due && rested && isForeground()) refreshTables();
 }
 
 export async function startTables() {
-    onBoard(board => {
-        liveSource = board.source;
-    });
-
     // On a first run there is nothing to read, so the download does not wait for SQLite to start.
     if (useSettings.getState().staticDataVersion === null) {
         await refreshTables();
@@ -103,4 +98,5 @@ export async function startTables() {
     refreshIfDue();
     setInterval(refreshIfDue, CHECK_EVERY);
     onForegroundChange(refreshIfDue);
+    useSource.subscribe((after, before) => after.source !== before.source && refreshIfDue());
 }

@@ -72,6 +72,8 @@ export const restoreCalls = (stopCode, calls) => queryClient.setQueryData(callsQ
 /** A service's routes, or undefined until they are here. */
 export const useRoutes = serviceNo => useRouteTable(routesQuery(serviceNo));
 
-export const loadRoutes = async serviceNo => (useTables.getState().hasRoutes ? queryClient.fetchQuery(routesQuery(serviceNo)) : NONE);
+export async function loadRoutes(serviceNo) {
+    return useTables.getState().hasRoutes ? queryClient.fetchQuery(routesQuery(serviceNo)) : NONE;
+}
 
 export const useStop = stopCode => useTables(tables => tables.stopsByCode.get(stopCode));

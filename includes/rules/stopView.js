@@ -1,6 +1,6 @@
 import { isRecent, stillToCome } from './departures';
 import { serviceDay } from './serviceHours';
-import { minutesUntil } from './time';
+import { isSameDay, minutesUntil } from './time';
 
 const SOONEST_SHOWN = 3;
 const HEADINGS_SHOWN = 2;
@@ -27,7 +27,7 @@ export function viewRow(row, receivedAt, nameOf, now) {
         key: row.key,
         serviceNo: row.serviceNo,
         destination: nameOf(destinationCode),
-        firstBus: day && !day.running ? day.first : null,
+        firstBus: day && !day.running ? { at: day.first, today: isSameDay(day.first, now) } : null,
         slots: departures.map(bus => ({
             index: listed.indexOf(bus),
             minutes: Math.max(0, minutesUntil(bus.estimatedArrival, now)),

@@ -26,5 +26,7 @@ export const calendarDate = instant => inSingapore(instant).format('D MMM');
 /** The Singapore midnight that began this instant's day. */
 export const startOfDay = instant => Math.floor((instant + SINGAPORE_OFFSET) / DAY) * DAY - SINGAPORE_OFFSET;
 
+export const isSameDay = (a, b) => startOfDay(a) === startOfDay(b);
+
 /** 0 for Sunday to 6 for Saturday, in Singapore. */
 export const dayOfWeek = instant => inSingapore(instant).day();

@@ -14,6 +14,8 @@ export const PALETTES = {
         greenFill: '#dbf6df',
         amber: '#9a5b00',
         amberFill: '#fff0cf',
+        // The amber above reaches only 4.2:1 on a row.
+        amberOnRow: '#874f00',
         red: '#b3131b',
         redFill: '#ffe3e3',
         offline: '#4b5563',
@@ -35,6 +37,7 @@ export const PALETTES = {
         greenFill: '#12351c',
         amber: '#ffd28a',
         amberFill: '#3a2807',
+        amberOnRow: '#ffd28a',
         red: '#ff8585',
         redFill: '#4a0d10',
         offline: '#d1d5db',

@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline';
 
 // Real SQLite behind expo-sqlite's async API. The files outlive jest.resetModules(), as they outlive the app.
 globalThis.sqliteDisk ??= { engine: initSqlJs(), files: new Map(), beforeStatement: null };

@@ -1,0 +1,12 @@
+import { t } from '../../includes/text';
+import Message from '../common/Message';
+import Page from '../common/Page';
+import { goHome } from './actions';
+
+export default function NotFoundScreen() {
+    return (
+        <Page title={t('appName')}>
+            <Message body={t('broken.notFound')} action={t('broken.home')} onAction={goHome} />
+        </Page>
+    );
+}

@@ -1,0 +1,26 @@
+import { createElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Platform } from 'react-native';
+
+import { afterFirstTimes } from '../../includes/live/firstTimes';
+import { useNotices } from '../../includes/live/notices';
+import { loadDeferred, useDeferred } from './deferred';
+
+function ToastsWhenLoaded() {
+    const Toasts = useDeferred('Toasts');
+
+    return Toasts ? createElement(Toasts) : null;
+}
+
+/** Fetches the rest of the app once the first times show, and draws toasts over every screen. */
+export default function Overlays() {
+    const toast = useNotices(notices => notices.toast);
+
+    useEffect(() => {
+        // A phone has all the code already.
+        if (Platform.OS === 'web') afterFirstTimes().then(loadDeferred);
+        else loadDeferred();
+    }, []);
+
+    return toast && <ErrorBoundary fallback={null} resetKeys={[toast]}><ToastsWhenLoaded /></ErrorBoundary>;
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useConnection } from '../../includes/live/connection';
+import { useLaunch } from '../../includes/live/launch';
+import { useNotices } from '../../includes/live/notices';
+import { t } from '../../includes/text';
+import Message from '../common/Message';
+import { deferred } from './deferred';
+
+const KeyScreen = deferred('KeyScreen');
+
+/** Shows the app, or the one thing that stands in its way. */
+export default function StartGate({ children }) {
+    const ready = useLaunch(launch => launch.ready);
+    const needsKey = useConnection(connection => connection.needsKey);
+    const inOtherTab = useNotices(notices => notices.storage === 'otherTab');
+
+    if (!ready) return null;
+    if (inOtherTab) {
+        return (
+            <View style={styles.centred}>
+                <Message title={t('appName')} body={t('storage.otherTab')} />
+            </View>
+        );
+    }
+
+    return needsKey ? <KeyScreen /> : children;
+}
+
+const styles = StyleSheet.create({
+    centred: { flex: 1, justifyContent: 'center' }
+});

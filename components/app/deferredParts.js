@@ -1,0 +1,13 @@
+// Everything that the first times do not need. It is one file in a browser, because Metro would load whatever two
+// such files share at the start. Each part still runs only when it is first asked for.
+export const PARTS = {
+    AboutScreen: () => require('../settings/AboutScreen').default,
+    FavouritesScreen: () => require('../favourites/FavouritesScreen').default,
+    Glyph: () => require('@react-native-vector-icons/material-design-icons').default,
+    KeyScreen: () => require('../settings/KeyScreen').default,
+    MapScreen: () => require('../map/MapScreen').default,
+    SearchResults: () => require('../search/SearchResults').default,
+    SettingsScreen: () => require('../settings/SettingsScreen').default,
+    StationScreen: () => require('../station/StationScreen').default,
+    Toasts: () => require('./Toasts').default
+};

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE, themed } from '../../includes/theme';
+import Label from './Label';
+import MainButton from './MainButton';
+
+/** Something that the rider should know, with what they can do about it. */
+export default function Banner({ text, action, onAction, style }) {
+    const styles = useStyles();
+
+    return (
+        <View role='alert' style={[styles.banner, style]}>
+            <Label kind='strong' tone='amber' style={styles.text}>{text}</Label>
+            {Boolean(action) && <MainButton label={action} onPress={onAction} />}
+        </View>
+    );
+}
+
+const useStyles = themed(colours => StyleSheet.create({
+    banner: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: SPACE.row,
+        padding: SPACE.block,
+        borderRadius: RADIUS.row,
+        backgroundColor: colours.amberFill
+    },
+    text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 }
+}));

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
+import Tap from './Tap';
+
+/** A pressable row of a list. It is grey while what it shows is not live. */
+export default function FilledRow({ greyed = false, style, ...props }) {
+    const styles = useRowStyles();
+
+    return <Tap style={[styles.row, greyed && styles.greyed, style]} {...props} />;
+}
+
+export const useRowStyles = themed(colours => StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        // With large text, the times move under the name instead of being cut.
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        minHeight: TOUCH_TARGET,
+        paddingVertical: SPACE.row,
+        paddingLeft: SPACE.block,
+        paddingRight: 6,
+        borderRadius: RADIUS.row,
+        backgroundColor: colours.row
+    },
+    greyed: { backgroundColor: colours.offlineFill },
+    name: { flexGrow: 1, flexShrink: 1, flexBasis: 92, paddingRight: 4 }
+}));

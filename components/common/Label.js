@@ -1,0 +1,25 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { themed } from '../../includes/theme';
+
+/** All text. `kind` is its size and weight, and `tone` names a colour of the palette. */
+export default function Label({ kind = 'body', tone = 'text', style, ...props }) {
+    return <Text style={[kinds[kind], useTones()[tone], style]} {...props} />;
+}
+
+const useTones = themed(colours => StyleSheet.create(
+    Object.fromEntries(Object.entries(colours).map(([tone, color]) => [tone, { color }]))
+));
+
+const kinds = StyleSheet.create({
+    hero: { fontSize: 64, fontWeight: '900', fontVariant: ['tabular-nums'] },
+    minutes: { fontSize: 26, fontWeight: '900', fontVariant: ['tabular-nums'] },
+    title: { fontSize: 24, fontWeight: '900' },
+    heading: { fontSize: 20, fontWeight: '900' },
+    section: { fontSize: 16, fontWeight: '800' },
+    strong: { fontSize: 14, fontWeight: '700' },
+    body: { fontSize: 14 },
+    small: { fontSize: 12 },
+    tag: { fontSize: 12, fontWeight: '700' },
+    tiny: { fontSize: 11, fontWeight: '600' }
+});

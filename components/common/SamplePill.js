@@ -1,0 +1,8 @@
+import { useIsSample } from '../../includes/live/source';
+import { t } from '../../includes/text';
+import Pill from './Pill';
+
+/** Simulated times must never pass for real ones, so this stands where it cannot be scrolled away. */
+export default function SamplePill() {
+    return useIsSample() && <Pill tone='amber' label={t('sampleData')} />;
+}

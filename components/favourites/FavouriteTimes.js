@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useStopView } from '../../includes/live/stopView';
+import { useStop, useTables } from '../../includes/live/tables';
+import { findStation } from '../../includes/rules/stations';
+import { t } from '../../includes/text';
+import { joinDetails, joinSpoken, spokenRow, updatedText } from '../../includes/text/phrases';
+import FilledRow, { useRowStyles } from '../common/FilledRow';
+import Label from '../common/Label';
+import StationSummary from '../station/StationSummary';
+import Departure, { Columns } from '../stop/Departure';
+import { isAwaited, ServiceName, ServiceNote } from '../stop/ServiceParts';
+import StopSummary from '../stop/StopSummary';
+
+function Plain({ title, note, ...props }) {
+    return (
+        <FilledRow greyed {...props}>
+            <View style={useRowStyles().name}>
+                <Label kind='section'>{title}</Label>
+                <Label tone='muted'>{note}</Label>
+            </View>
+        </FilledRow>
+    );
+}
+
+/** A saved bus, with a line for each direction in which it leaves the stop. */
+function SavedBus({ stop, serviceNo, label, onScreen, ...props }) {
+    const rowStyles = useRowStyles();
+    const view = useStopView(stop.code, onScreen);
+    const rows = view.rows.filter(row => row.serviceNo === serviceNo);
+    const live = view.source === 'live';
+    const awaited = isAwaited(view.source);
+    const about = joinDetails(stop.description, stop.code, view.updated && updatedText(view.updated));
+
+    if (rows.length === 0) return <Plain title={label} note={t(awaited ? 'loading' : 'favourites.notListed')} {...props} />;
+
+    return (
+        <FilledRow greyed={!live} aria-label={joinSpoken(...rows.map(row => spokenRow(row, live)), about)} {...props}>
+            {rows.map(row => (
+                <View key={row.key} style={styles.line}>
+                    <View style={rowStyles.name}><ServiceName row={row} live={live} /></View>
+                    {row.slots.length > 0 || awaited
+                        ? <Columns slots={row.slots}>{slot => <View testID='departure'><Departure slot={slot} live={live} /></View>}</Columns>
+                        : <ServiceNote row={row} />}
+                </View>
+            ))}
+            <Label kind='tag' tone='muted' style={styles.about}>{about}</Label>
+        </FilledRow>
+    );
+}
+
+/** A favourite with its live times or crowd levels. One that has gone from the tables keeps its place and says so. */
+export default function FavouriteTimes({ favourite, label, onScreen, ...props }) {
+    const stop = useStop(favourite.stopCode);
+    const hasStops = useTables(tables => tables.stops.length > 0);
+
+    if (favourite.kind === 'station') {
+        const station = findStation(favourite.stationCode);
+
+        return station
+            ? <StationSummary station={station} detail={t('search.station')} onScreen={onScreen} {...props} />
+            : <Plain title={label} note={t('favourites.retiredStation')} {...props} />;
+    }
+    if (!stop) return <Plain title={label} note={t(hasStops ? 'favourites.retired' : 'tables.loadingStops')} {...props} />;
+
+    return favourite.kind === 'service'
+        ? <SavedBus stop={stop} serviceNo={favourite.serviceNo} label={label} onScreen={onScreen} {...props} />
+        : <StopSummary stop={stop} detail={stop.roadName} onScreen={onScreen} {...props} />;
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', width: '100%' },
+    about: { width: '100%', paddingTop: 2 }
+});

@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { favouriteLabel, useFavourites } from '../../includes/live/favourites';
+import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
+import Icon from '../common/Icon';
+import Label from '../common/Label';
+import Tap from '../common/Tap';
+import { useGradual } from '../common/useGradual';
+import { openFavourite } from './openFavourite';
+
+const ICONS = { stop: 'bus-stop', service: 'bus', station: 'train' };
+const CHIPS_ON_SCREEN = 6;
+const CHIPS_AT_A_TIME = 30;
+
+const Chip = memo(function Chip({ favourite }) {
+    return (
+        <Tap testID='favourite' onPress={() => openFavourite(favourite)} style={useStyles().chip}>
+            <Icon name={ICONS[favourite.kind]} size={18} tone='accent' />
+            <Label kind='strong' numberOfLines={1}>{favouriteLabel(favourite)}</Label>
+        </Tap>
+    );
+});
+
+function FavouritesStrip() {
+    const styles = useStyles();
+    const list = useFavourites(favourites => favourites.list);
+    const count = useGradual(list.length, CHIPS_ON_SCREEN, CHIPS_AT_A_TIME);
+
+    return list.length > 0 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
+            {list.slice(0, count).map(favourite => <Chip key={favourite.id} favourite={favourite} />)}
+        </ScrollView>
+    );
+}
+
+export default memo(FavouritesStrip);
+
+const useStyles = themed(colours => StyleSheet.create({
+    strip: { flexGrow: 0, flexShrink: 0 },
+    chips: { gap: SPACE.row, paddingHorizontal: SPACE.block, paddingBottom: SPACE.row },
+    chip: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: SPACE.block,
+        borderRadius: RADIUS.row,
+        backgroundColor: colours.accentFill
+    }
+}));

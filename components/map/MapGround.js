@@ -1,0 +1,74 @@
+import Constants from 'expo-constants';
+import { memo, useContext, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+
+import { fromRegion, toRegion } from '../../includes/rules/mapView';
+import { t } from '../../includes/text';
+import { SchemeContext } from '../../includes/theme';
+import { keyOfPlace, nameOfPlace, openPlace, PlaceMark, RiderMark } from './Markers';
+import PlainMap from './PlainMap';
+
+const CENTRED = { x: 0.5, y: 0.5 };
+const DRAWN_WITHIN = 400;
+
+/** Android turns a marker into a picture on every frame unless told to stop. It is let off once `look` has been drawn. */
+function StillMarker({ at, look, ...props }) {
+    const [drawn, setDrawn] = useState(null);
+
+    useEffect(() => {
+        const timer = setTimeout(() => setDrawn(look), DRAWN_WITHIN);
+
+        return () => clearTimeout(timer);
+    }, [look]);
+
+    return <Marker coordinate={{ latitude: at.lat, longitude: at.lon }} anchor={CENTRED} tracksViewChanges={drawn !== look} {...props} />;
+}
+
+const Place = memo(function Place({ place, scheme }) {
+    return (
+        <StillMarker at={place} look={scheme} zIndex={place.platforms ? 1 : 0} accessibilityLabel={nameOfPlace(place)} onPress={() => openPlace(place)}>
+            <PlaceMark place={place} />
+        </StillMarker>
+    );
+});
+
+function StreetMap({ view, size, places, rider, heading, onMove }) {
+    const scheme = useContext(SchemeContext);
+    const map = useRef(null);
+    const [opening] = useState(() => toRegion(view, size));
+
+    // A view that the map itself reported needs no moving to.
+    useEffect(() => {
+        if (!view.reported) map.current.animateToRegion(toRegion(view, size));
+    }, [view, size]);
+
+    return (
+        <MapView
+            ref={map}
+            initialRegion={opening}
+            userInterfaceStyle={scheme}
+            // The heading arrow is drawn for a map with north up.
+            rotateEnabled={false}
+            pitchEnabled={false}
+            toolbarEnabled={false}
+            moveOnMarkerPress={false}
+            onRegionChangeComplete={region => onMove({ ...fromRegion(region, size), reported: true })}
+            style={styles.map}
+        >
+            {places.map(place => <Place key={keyOfPlace(place)} place={place} scheme={scheme} />)}
+            {rider && (
+                <StillMarker at={rider} look={`${scheme} ${heading}`} zIndex={-1} accessibilityLabel={t('map.you')}>
+                    <RiderMark heading={heading} />
+                </StillMarker>
+            )}
+        </MapView>
+    );
+}
+
+// Google's map crashes on mount without a key.
+export default Platform.OS === 'ios' || Constants.expoConfig.extra.hasGoogleMapsKey ? StreetMap : PlainMap;
+
+const styles = StyleSheet.create({
+    map: { flex: 1 }
+});

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useHeading, useLocation } from '../../includes/live/location';
+import { useNearby } from '../../includes/live/nearby';
+import { useTables } from '../../includes/live/tables';
+import { inView, MARKERS_FROM_ZOOM, OPENING_ZOOM } from '../../includes/rules/mapView';
+import { CITY_CENTRE } from '../../includes/rules/nearby';
+import { STATIONS } from '../../includes/rules/stations';
+import { t } from '../../includes/text';
+import { SPACE } from '../../includes/theme';
+import Page from '../common/Page';
+import Pill from '../common/Pill';
+import RoundButton from '../common/RoundButton';
+import MapGround from './MapGround';
+
+export default function MapScreen() {
+    const fix = useLocation(location => location.fix);
+    const centre = useNearby(nearby => nearby.centre);
+    const stops = useTables(tables => tables.stops);
+    const heading = useHeading(useIsFocused() && fix !== null);
+    const [size, setSize] = useState(null);
+    // The map follows the rider until they move it.
+    const [moved, setMoved] = useState(null);
+    const { lat, lon } = centre ?? fix ?? CITY_CENTRE;
+    const home = useMemo(() => ({ lat, lon, zoom: OPENING_ZOOM }), [lat, lon]);
+    const view = moved ?? home;
+    const places = useMemo(() => (size ? [...inView(STATIONS, view, size), ...inView(stops, view, size)] : []), [stops, view, size]);
+
+    function onLayout({ nativeEvent: { layout: { width, height } } }) {
+        if (width > 0 && height > 0) setSize({ width, height });
+    }
+
+    return (
+        <Page
+            tab
+            wide
+            title={t('tabs.Map')}
+            actions={<RoundButton icon='crosshairs-gps' label={t('map.locate')} onPress={() => setMoved(null)} />}
+        >
+            <View style={styles.map} onLayout={onLayout}>
+                {size && <MapGround view={view} size={size} places={places} rider={fix} heading={heading} onMove={setMoved} />}
+                {view.zoom < MARKERS_FROM_ZOOM && <View style={styles.hint}><Pill tone='accent' label={t('map.tooFar')} /></View>}
+            </View>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    map: { flex: 1 },
+    hint: { position: 'absolute', top: SPACE.block, alignSelf: 'center' }
+});

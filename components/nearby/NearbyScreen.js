@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { firstTimesAreShown } from '../../includes/live/firstTimes';
+import { isLocationOff, useLocation } from '../../includes/live/location';
+import { useNearby } from '../../includes/live/nearby';
+import { useSettings } from '../../includes/live/settings';
+import { t } from '../../includes/text';
+import AlertBar from '../alerts/AlertBar';
+import { openSearch, openSettingsScreen } from '../app/actions';
+import Page from '../common/Page';
+import RoundButton from '../common/RoundButton';
+import { useRefresh } from '../common/useRefresh';
+import FavouritesStrip from '../favourites/FavouritesStrip';
+import SearchBox from '../search/SearchBox';
+import BesideStopCard from '../stop/BesideStopCard';
+import NearbyList from './NearbyList';
+import { LocationBanner, NoStopsYet, StorageBanner } from './NearbyNotices';
+import Welcome from './Welcome';
+
+function WhenFocused({ children }) {
+    return useIsFocused() && children;
+}
+
+export default function NearbyScreen() {
+    const undecided = useLocation(({ permission }) => permission === 'undecided');
+    const locationOff = useLocation(isLocationOff);
+    const hasPlace = useSettings(({ placeCode }) => placeCode !== null);
+    const hasStops = useNearby(({ around }) => around.length > 0);
+    const [skipped, setSkipped] = useState(false);
+    const refresh = useRefresh();
+
+    useEffect(() => {
+        if (locationOff && !hasPlace) firstTimesAreShown();
+    }, [locationOff, hasPlace]);
+
+    if (undecided && !hasPlace && !skipped) return <Welcome onSkip={() => setSkipped(true)} />;
+
+    const actions = (
+        <>
+            <RoundButton icon='magnify' label={t('search.title')} onPress={openSearch} />
+            <RoundButton icon='refresh' label={t('refresh')} aria-busy={refresh.refreshing} onPress={refresh.onRefresh} />
+            <RoundButton icon='cog' label={t('settings.title')} onPress={openSettingsScreen} />
+        </>
+    );
+    const stops = (
+        <>
+            <FavouritesStrip />
+            {hasStops ? <NearbyList {...refresh} /> : <NoStopsYet />}
+        </>
+    );
+
+    return (
+        <Page tab wide showsData title={t('tabs.Nearby')} actions={actions}>
+            <BesideStopCard>
+                <StorageBanner />
+                <View style={styles.body}>
+                    {locationOff ? <SearchBox above={<LocationBanner />}>{stops}</SearchBox> : stops}
+                </View>
+                <WhenFocused><AlertBar /></WhenFocused>
+            </BesideStopCard>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { flex: 1 }
+});

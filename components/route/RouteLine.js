@@ -1,0 +1,75 @@
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAtNow } from '../../includes/live/clock';
+import { approachLine } from '../../includes/rules/routeLine';
+import { clockTime, minutesUntil } from '../../includes/rules/time';
+import { t } from '../../includes/text';
+import { TOUCH_TARGET } from '../../includes/theme';
+import Label from '../common/Label';
+import Tap from '../common/Tap';
+import { useGradual } from '../common/useGradual';
+import BusMarker from './BusMarker';
+import Rail from './Rail';
+import RouteStop from './RouteStop';
+
+const LINES_ON_SCREEN = 12;
+
+/** The line of stops for one `trace`: the approach with its `buses`, the rider's stop, and every stop after it. */
+export default function RouteLine({ trace, buses, live, reveal: { busRef, stopRef, hold, letGo } }) {
+    const { route: { stops }, stopIndex, endIndex, laterTimes } = trace;
+    const [unfolded, setUnfolded] = useState(false);
+    const approach = approachLine(trace, buses, unfolded);
+    const later = stops.slice(stopIndex + 1, endIndex + 1);
+    const count = useGradual(later.length, Math.max(2, LINES_ON_SCREEN - approach.length), LINES_ON_SCREEN);
+    const minutes = useAtNow(useCallback(now => laterTimes.map(time => Math.max(0, minutesUntil(time, now))), [laterTimes]));
+
+    // The route may come well after the tap that asked for it.
+    useLayoutEffect(() => hold(), [hold]);
+
+    function unfold() {
+        letGo();
+        setUnfolded(true);
+    }
+
+    function drawApproach({ stop, marker, fold, before }, position) {
+        if (marker) {
+            const chosen = marker.trace === trace;
+
+            return <BusMarker key={marker.id} ref={chosen ? busRef : null} bus={marker.trace.bus} slot={marker.slot} place={marker.place} chosen={chosen} live={live} />;
+        }
+        if (fold) {
+            return (
+                <Tap key={`fold ${before}`} onPress={unfold} style={styles.fold}>
+                    <Rail faint />
+                    <Label kind='strong' tone='accent'>{t('route.fold', { count: fold })}</Label>
+                </Tap>
+            );
+        }
+
+        const here = stop === stopIndex;
+
+        return <RouteStop key={stop} ref={here ? stopRef : null} stopCode={stops[stop].stopCode} here={here} first={position === 0} last={stop === endIndex} />;
+    }
+
+    return (
+        <View>
+            {approach.map(drawApproach)}
+            {later.slice(0, count).map(({ stopCode, stopSequence }, index) => (
+                <RouteStop
+                    key={`later ${stopSequence}`}
+                    stopCode={stopCode}
+                    last={index === later.length - 1}
+                    minutes={minutes[index]}
+                    time={laterTimes[index] && clockTime(laterTimes[index])}
+                    live={live}
+                />
+            ))}
+            {count < later.length && <View style={{ height: (later.length - count) * TOUCH_TARGET }} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fold: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET }
+});

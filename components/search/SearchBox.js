@@ -1,0 +1,60 @@
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { t } from '../../includes/text';
+import { RADIUS, SPACE, themed, useColours } from '../../includes/theme';
+import { deferred } from '../app/deferred';
+import Icon from '../common/Icon';
+import RoundButton from '../common/RoundButton';
+
+const SearchResults = deferred('SearchResults');
+
+/** A search field. Its results take the place of what is `above` it and of its `children`. */
+export default function SearchBox({ autoFocus = false, above, children }) {
+    const styles = useStyles();
+    const colours = useColours();
+    const [text, setText] = useState('');
+    const [used, setUsed] = useState(autoFocus);
+    // The letter shows at once, and the results follow.
+    const query = useDeferredValue(text.trim());
+
+    return (
+        <>
+            {query === '' && above}
+            <View style={styles.field}>
+                <Icon name='magnify' tone='muted' />
+                <TextInput
+                    testID='search-input'
+                    aria-label={t('search.field')}
+                    placeholder={t('search.field')}
+                    placeholderTextColor={colours.muted}
+                    autoFocus={autoFocus}
+                    autoCapitalize='none'
+                    autoCorrect={false}
+                    enterKeyHint='search'
+                    value={text}
+                    onChangeText={setText}
+                    onFocus={() => setUsed(true)}
+                    style={styles.input}
+                />
+                {text !== '' && <RoundButton plain icon='close' label={t('search.clear')} onPress={() => setText('')} />}
+            </View>
+            {used && <SearchResults query={query} onClear={setText} />}
+            {query === '' && children}
+        </>
+    );
+}
+
+const useStyles = themed(colours => StyleSheet.create({
+    field: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginHorizontal: SPACE.block,
+        marginBottom: SPACE.row,
+        paddingLeft: SPACE.card,
+        paddingRight: 4,
+        borderRadius: RADIUS.round,
+        backgroundColor: colours.row
+    },
+    input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: SPACE.row, fontSize: 16, color: colours.text, outlineWidth: 0 }
+}));

@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { choosePlace, useNearby, useNeedsPlace } from '../../includes/live/nearby';
+import { useSearchResults } from '../../includes/live/search';
+import { useTables } from '../../includes/live/tables';
+import { metresBetween } from '../../includes/rules/distance';
+import { t } from '../../includes/text';
+import { distanceText, joinDetails } from '../../includes/text/phrases';
+import { SPACE } from '../../includes/theme';
+import { goHome, openStation, openStop } from '../app/actions';
+import FilledRow, { useRowStyles } from '../common/FilledRow';
+import Label from '../common/Label';
+import LineChips from '../common/LineChips';
+import MainButton from '../common/MainButton';
+import Message from '../common/Message';
+import Shimmer from '../common/Shimmer';
+import { StopsAwaited } from '../nearby/NearbyNotices';
+
+// The best match is always on top, so the list must not follow a row that moves down.
+const STAY_AT_TOP = { disabled: true };
+
+const Result = memo(function Result({ place, onPlace }) {
+    const rowStyles = useRowStyles();
+    const distance = useNearby(({ centre }) => centre && distanceText(metresBetween(centre, place)));
+    const { platforms, name = place.description } = place;
+
+    return (
+        <View style={styles.item}>
+            <FilledRow
+                testID='search-result'
+                onPress={() => (platforms ? openStation(place.codes[0]) : openStop(place.code))}
+                style={styles.row}
+            >
+                <View style={rowStyles.name}>
+                    <Label kind='section'>{name}</Label>
+                    <Label tone='muted'>{joinDetails(platforms ? t('search.station') : place.roadName, place.code, distance)}</Label>
+                </View>
+                {platforms && <LineChips platforms={platforms} />}
+            </FilledRow>
+            {onPlace && !platforms && (
+                <MainButton quiet label={t('location.makePlace')} aria-label={t('location.makePlaceFor', { name })} onPress={() => onPlace(place)} />
+            )}
+        </View>
+    );
+});
+
+// By position, so that each keystroke reuses the rows that are drawn.
+const keyOf = (place, index) => String(index);
+
+/** It is mounted as soon as the field has focus, so the index is ready by the first letter. */
+function SearchResults({ query, onClear }) {
+    const results = useSearchResults(query);
+    const hasStops = useTables(tables => tables.stops.length > 0);
+    const needsPlace = useNeedsPlace();
+    const { bottom } = useSafeAreaInsets();
+
+    const onPlace = useCallback(stop => {
+        choosePlace(stop.code);
+        onClear('');
+        goHome();
+    }, [onClear]);
+    const renderItem = useCallback(({ item }) => <Result place={item} onPlace={needsPlace && onPlace} />, [needsPlace, onPlace]);
+
+    if (query === '') return null;
+    if (!results?.length) {
+        if (!hasStops) return <StopsAwaited />;
+
+        return results ? <Message body={t('search.nothing')} /> : <Message><Shimmer label={t('loading')} /></Message>;
+    }
+
+    return (
+        <FlashList
+            data={results}
+            keyExtractor={keyOf}
+            renderItem={renderItem}
+            drawDistance={60}
+            maintainVisibleContentPosition={STAY_AT_TOP}
+            keyboardShouldPersistTaps='handled'
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={{ paddingBottom: bottom }}
+        />
+    );
+}
+
+export default memo(SearchResults);
+
+const styles = StyleSheet.create({
+    item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row, paddingHorizontal: SPACE.block, paddingBottom: SPACE.row },
+    row: { flex: 1, paddingRight: SPACE.block }
+});

@@ -1,0 +1,18 @@
+import { useContext, useMemo } from 'react';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+
+import { SchemeContext } from '../../includes/theme';
+import { paperTheme } from '../../includes/theme/libraryThemes';
+import Page, { PageScroll } from '../common/Page';
+
+/** A page of cards that may hold Paper's controls, in the app's colours. */
+export default function PaperPage({ children, ...props }) {
+    const scheme = useContext(SchemeContext);
+    const theme = useMemo(() => paperTheme(scheme === 'dark' ? MD3DarkTheme : MD3LightTheme, scheme), [scheme]);
+
+    return (
+        <ThemeProvider theme={theme}>
+            <Page {...props}><PageScroll>{children}</PageScroll></Page>
+        </ThemeProvider>
+    );
+}

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../includes/theme';
+import { openStation } from '../app/actions';
+import FilledRow, { useRowStyles } from '../common/FilledRow';
+import Label from '../common/Label';
+import LineChips from '../common/LineChips';
+import { Pills } from '../common/Pill';
+import CrowdNow from './CrowdNow';
+
+/** A station with each of its lines' crowd level. */
+function StationSummary({ station, detail, onScreen, ...props }) {
+    const rowStyles = useRowStyles();
+
+    return (
+        <FilledRow onPress={() => openStation(station.codes[0])} {...props}>
+            <View style={rowStyles.name}>
+                <Label kind='section'>{station.name}</Label>
+                <Label kind='small' tone='muted'>{detail}</Label>
+            </View>
+            <View style={styles.lines}>
+                {station.platforms.map(platform => (
+                    <Pills key={platform.code}>
+                        <LineChips platforms={[platform]} />
+                        <CrowdNow platform={platform} onScreen={onScreen} />
+                    </Pills>
+                ))}
+            </View>
+        </FilledRow>
+    );
+}
+
+export default memo(StationSummary);
+
+const styles = StyleSheet.create({
+    lines: { flexShrink: 1, minWidth: 164, gap: 4, paddingRight: SPACE.row }
+});

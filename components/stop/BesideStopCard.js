@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useNearby } from '../../includes/live/nearby';
+import { t } from '../../includes/text';
+import { SPACE, WIDTH } from '../../includes/theme';
+import { usePane } from '../app/actions';
+import Card from '../common/Card';
+import Message from '../common/Message';
+import StopCard from './StopCard';
+
+function Pane() {
+    const onScreen = useIsFocused();
+    const params = usePane(pane => pane.params);
+    const nearest = useNearby(({ around }) => around[0]?.stop.code);
+    const stopCode = params?.code ?? nearest;
+
+    return (
+        <Card style={styles.pane}>
+            {!stopCode && <Message body={t('stop.pick')} />}
+            {stopCode && onScreen && <StopCard key={`${stopCode} ${params?.service}`} stopCode={stopCode} service={params?.service} onScreen />}
+        </Card>
+    );
+}
+
+/** A list, with the Stop card standing beside it where there is room. */
+export default function BesideStopCard({ children }) {
+    const roomy = useWindowDimensions().width >= WIDTH.twoPanesFrom;
+
+    return (
+        <View style={styles.panes}>
+            <View style={roomy ? styles.list : styles.alone}>{children}</View>
+            {roomy && <Pane />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row' },
+    alone: { flex: 1 },
+    list: { width: '46%', minWidth: WIDTH.listLeast + 2 * SPACE.block, maxWidth: WIDTH.listMost + 2 * SPACE.block },
+    pane: { flex: 1, overflow: 'hidden', marginRight: SPACE.block, marginBottom: SPACE.block, paddingHorizontal: 0, paddingBottom: 0 }
+});

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStopView } from '../../includes/live/stopView';
+import { useStop, useTables } from '../../includes/live/tables';
+import { t } from '../../includes/text';
+import { joinDetails } from '../../includes/text/phrases';
+import { SPACE } from '../../includes/theme';
+import Label from '../common/Label';
+import { Pills } from '../common/Pill';
+import RoundButton from '../common/RoundButton';
+import SamplePill from '../common/SamplePill';
+import StarButton from '../common/StarButton';
+import { useRefresh } from '../common/useRefresh';
+import ServiceList from './ServiceList';
+import { SourcePills, StopNotes } from './StopStatus';
+
+/** Every bus at a stop. It is a sheet on a phone and a pane on a tablet. `service` is the key of a row to open. */
+export default function StopCard({ stopCode, service, onScreen, onClose }) {
+    const listed = useStop(stopCode);
+    const hasStops = useTables(tables => tables.stops.length > 0);
+    const view = useStopView(stopCode, onScreen);
+    const refresh = useRefresh();
+    // A link can come before the table of stops, and a new stop can have buses before the table has it.
+    const stop = useMemo(() => listed ?? { code: stopCode, description: t('stop.code', { code: stopCode }) }, [listed, stopCode]);
+
+    return (
+        <View testID='stop-card' style={styles.card}>
+            <View style={styles.header}>
+                <View style={styles.line}>
+                    <View style={styles.grow}>
+                        <Label role='heading' kind='title' maxFontSizeMultiplier={1.4}>{stop.description}</Label>
+                        {listed && <Label tone='muted' maxFontSizeMultiplier={1.4}>{joinDetails(stop.code, stop.roadName)}</Label>}
+                        {!listed && hasStops && <Label tone='muted'>{t('stop.unknown')}</Label>}
+                    </View>
+                    {onClose && <RoundButton icon='close' label={t('close')} onPress={onClose} />}
+                </View>
+                <View style={styles.line}>
+                    <Pills style={styles.grow}><SourcePills view={view} />{onClose && <SamplePill />}</Pills>
+                    <StarButton favourite={{ kind: 'stop', stopCode, name: stop.description }} label={t('stop.save')} />
+                    <RoundButton icon='refresh' label={t('refresh')} aria-busy={refresh.refreshing} onPress={refresh.onRefresh} />
+                </View>
+                <StopNotes view={view} />
+            </View>
+            <ServiceList stop={stop} view={view} firstOpen={service} refresh={refresh} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flex: 1 },
+    header: { gap: 4, paddingHorizontal: SPACE.card, paddingBottom: SPACE.row },
+    line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row },
+    grow: { flex: 1 }
+});

@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { readStopCode } from '../../includes/rules/stopCode';
+import { t } from '../../includes/text';
+import AlertBar from '../alerts/AlertBar';
+import Message from '../common/Message';
+import Sheet from '../common/Sheet';
+import StopCard from './StopCard';
+
+export default function StopScreen({ route: { params }, navigation }) {
+    const onScreen = useIsFocused();
+    const stopCode = readStopCode(params.code);
+    const close = useCallback(() => navigation.goBack(), [navigation]);
+
+    return (
+        <Sheet onClose={close}>
+            {stopCode
+                ? <StopCard key={stopCode} stopCode={stopCode} service={params.service} onScreen={onScreen} onClose={close} />
+                : <Message body={t('stop.badCode')} action={t('close')} onAction={close} />}
+            {onScreen && <AlertBar />}
+        </Sheet>
+    );
+}

@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStopView } from '../../includes/live/stopView';
+import { mainDestinations, soonestBuses } from '../../includes/rules/stopView';
+import { t } from '../../includes/text';
+import { joinDetails, joinSpoken, spokenBus, spokenSlot, updatedText } from '../../includes/text/phrases';
+import { openStop } from '../app/actions';
+import FilledRow, { useRowStyles } from '../common/FilledRow';
+import Label from '../common/Label';
+import Departure, { Columns } from './Departure';
+import { isAwaited } from './ServiceParts';
+
+export function towardsText(rows) {
+    const destinations = mainDestinations(rows);
+
+    return destinations.length > 0 && t('towards', { destinations: destinations.join(', ') });
+}
+
+/** A stop with its next three buses of any service. */
+function StopSummary({ stop, detail, onScreen, ...props }) {
+    const rowStyles = useRowStyles();
+    const { rows, source, updated, noBuses } = useStopView(stop.code, onScreen);
+    const buses = soonestBuses(rows);
+    const live = source === 'live';
+    const where = joinDetails(detail, stop.code);
+    const footer = joinDetails(updated && updatedText(updated), towardsText(rows));
+    const note = buses.length === 0 && !isAwaited(source) && t(noBuses ? 'noBuses' : 'noEstimate');
+
+    return (
+        <FilledRow
+            greyed={!live && source !== 'loading'}
+            aria-label={joinSpoken(stop.description, where, footer, note, ...buses.flatMap(bus => [spokenBus(bus), spokenSlot(bus)]))}
+            onPress={() => openStop(stop.code)}
+            {...props}
+        >
+            <View style={rowStyles.name}>
+                <Label kind='section'>{stop.description}</Label>
+                <Label kind='small' tone='muted'>{where}</Label>
+            </View>
+            {note ? <Label tone='muted' style={styles.note}>{note}</Label> : (
+                <Columns slots={buses}>
+                    {bus => (
+                        <>
+                            <Label kind='strong' tone={live ? 'muted' : 'offline'} style={styles.service}>{bus.serviceNo}</Label>
+                            <Departure slot={{ ...bus, visit: null, otherDestination: '' }} live={live} />
+                        </>
+                    )}
+                </Columns>
+            )}
+            <Label kind='small' tone='muted' numberOfLines={1} style={styles.footer}>{footer}</Label>
+        </FilledRow>
+    );
+}
+
+export default memo(StopSummary);
+
+const styles = StyleSheet.create({
+    service: { textAlign: 'center' },
+    footer: { width: '100%', minHeight: 18, paddingTop: 4, paddingRight: 6 },
+    note: { flexGrow: 1, flexShrink: 1, flexBasis: 210, textAlign: 'center' }
+});

@@ -1,0 +1,63 @@
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+
+import { storageFault } from '../storage/database';
+import { readLastView } from '../storage/lastView';
+import { setLanguage } from '../text';
+import { startAlerts } from './alerts';
+import { startArrivals } from './arrivals';
+import { startClock } from './clock';
+import { connect, whenConnected } from './connection';
+import { loadFavourites } from './favourites';
+import { afterFirstTimes } from './firstTimes';
+import { keepLastView, restoreLastView } from './lastView';
+import { startLocation } from './location';
+import { startNearby } from './nearby';
+import { useNotices } from './notices';
+import { startQueries } from './queryClient';
+import { loadSettings } from './settings';
+import { startTables } from './tableRefresh';
+import { startWidget } from './widget';
+
+/** `ready` once there is enough to draw. `tappedStop` is `{stopCode}` from the last notification that was tapped. */
+export const useLaunch = create(() => ({ ready: false, tappedStop: null }));
+
+async function openRiderData() {
+    try {
+        await Promise.all([loadFavourites(), startAlerts({ onOpenStop: stopCode => useLaunch.setState({ tappedStop: { stopCode } }) })]);
+    } catch (error) {
+        useNotices.setState({ storage: storageFault(error) });
+    }
+}
+
+async function run() {
+    setLanguage(getLocales()[0].languageCode);
+    startClock();
+    startQueries();
+
+    const [lastView] = await Promise.all([readLastView(), loadSettings(), connect()]);
+    if (lastView) restoreLastView(lastView);
+    startLocation();
+    useLaunch.setState({ ready: true });
+
+    // Alerts are settled before any request. With none running, the first request does not wait for SQLite.
+    if (lastView?.hasAlerts) await openRiderData();
+    await whenConnected();
+    startNearby();
+    startArrivals();
+    startTables();
+    if (!lastView?.hasAlerts) openRiderData();
+    keepLastView();
+
+    await afterFirstTimes();
+    startWidget();
+}
+
+let launching = null;
+
+/** Starts everything, once, in the order that gets a time on screen soonest. */
+export function launch() {
+    launching ??= run();
+
+    return launching;
+}

@@ -1,0 +1,55 @@
+import { hasWidget, showInWidget } from '../device/widget';
+import { listServices } from '../rules/stopServices';
+import { makeSnapshot, NO_LOCATION } from '../rules/widget';
+import { onBoard, peekStop } from './arrivals';
+import { clockOffset } from './clock';
+import { isLocationOff, useLocation } from './location';
+import { useNearby } from './nearby';
+import { namesFrom } from './stopView';
+import { peekCalls, useTables } from './tables';
+
+export { hasWidget };
+
+/** What the widget should hold, or null to leave it as it is. */
+function currentSnapshot() {
+    const { around: [nearest], isPlace } = useNearby.getState();
+    if (!nearest) return isLocationOff(useLocation.getState()) ? NO_LOCATION : null;
+
+    const { board } = peekStop(nearest.stop.code);
+    if (!board) return null;
+
+    const nameOf = namesFrom(useTables.getState().stopsByCode);
+    const rows = listServices(board.services, peekCalls(board.stopCode)).map(({ serviceNo, service, terminalCode }) => (
+        { serviceNo, destinationName: nameOf(terminalCode), departures: service?.departures ?? [] }
+    ));
+
+    return makeSnapshot({
+        stop: nearest.stop,
+        distanceM: isPlace ? null : nearest.distanceM,
+        rows,
+        receivedAt: board.receivedAt,
+        sample: board.sample,
+        clockOffset: clockOffset()
+    });
+}
+
+/** Writes the widget's snapshot whenever the nearest stop or its times change. */
+export function startWidget() {
+    if (!hasWidget) return;
+
+    let written = '';
+    const write = () => {
+        const snapshot = currentSnapshot();
+        const version = `${snapshot?.stopCode} ${snapshot?.updatedAt}`;
+        if (!snapshot || version === written) return;
+
+        written = version;
+        // The widget says how old its times are, and the next poll tries again.
+        showInWidget(snapshot).catch(() => {});
+    };
+
+    onBoard(write);
+    useNearby.subscribe(write);
+    useLocation.subscribe(write);
+    write();
+}
