@@ -7,12 +7,15 @@ import SchemeProvider from './components/app/SchemeProvider';
 import StartGate from './components/app/StartGate';
 import { launch } from './includes/live/launch';
 
+// A browser has no metrics to begin with, and nothing would be drawn until it had been measured.
+const NO_INSETS = { frame: { x: 0, y: 0, width: 0, height: 0 }, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
 export default function App() {
-    // Started here and not in index.js, which Android also runs to redraw the widget with the app closed.
+    // index.js has done this already, unless the code was first loaded in the background.
     useState(launch);
 
     return (
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
             <SchemeProvider>
                 <StartGate>
                     <Navigation />

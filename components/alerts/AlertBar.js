@@ -6,13 +6,13 @@ import { clockTime } from '../../includes/rules/time';
 import { t } from '../../includes/text';
 import { joinDetails, joinSpoken } from '../../includes/text/phrases';
 import { RADIUS, SPACE, themed } from '../../includes/theme';
-import Banner from '../common/Banner';
-import Dialog from '../common/Dialog';
+import { deferred } from '../app/deferred';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
-import CountdownCard from './CountdownCard';
 import { useCountdown } from './useCountdown';
+
+const AlertCards = deferred('AlertCards');
 
 function Bar({ alerts: [alert, ...others], saveFailed }) {
     const styles = useStyles();
@@ -40,12 +40,7 @@ function Bar({ alerts: [alert, ...others], saveFailed }) {
                 <Label kind='heading' tone={live ? 'text' : 'offline'} style={!alert.monitored && styles.scheduled}>{` ${figure}`}</Label>
                 {more && <Label kind='tag'>{` ${more}`}</Label>}
             </Tap>
-            {open && (
-                <Dialog title={t('countdown.title')} onClose={() => setOpen(false)}>
-                    {saveFailed && <Banner text={t('countdown.notSaved')} />}
-                    {[alert, ...others].map(each => <CountdownCard key={each.id} alert={each} />)}
-                </Dialog>
-            )}
+            {open && <AlertCards alerts={[alert, ...others]} saveFailed={saveFailed} onClose={() => setOpen(false)} />}
         </>
     );
 }

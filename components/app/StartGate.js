@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useConnection } from '../../includes/live/connection';
@@ -11,7 +12,8 @@ const KeyScreen = deferred('KeyScreen');
 
 /** Shows the app, or the one thing that stands in its way. */
 export default function StartGate({ children }) {
-    const ready = useLaunch(launch => launch.ready);
+    // Drawn in a turn of its own, so a reply that came while the code was loading is in the very first frame.
+    const ready = useDeferredValue(useLaunch(launch => launch.ready), false);
     const needsKey = useConnection(connection => connection.needsKey);
     const inOtherTab = useNotices(notices => notices.storage === 'otherTab');
 

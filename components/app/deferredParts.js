@@ -2,6 +2,8 @@
 // such files share at the start. Each part still runs only when it is first asked for.
 export const PARTS = {
     AboutScreen: () => require('../settings/AboutScreen').default,
+    AlertCards: () => require('../alerts/AlertCards').default,
+    AlertSetup: () => require('../alerts/AlertSetup').default,
     FavouritesScreen: () => require('../favourites/FavouritesScreen').default,
     Glyph: () => require('@react-native-vector-icons/material-design-icons').default,
     KeyScreen: () => require('../settings/KeyScreen').default,

@@ -12,6 +12,7 @@ import { SPACE } from '../../includes/theme';
 import { openSearch } from '../app/actions';
 import Banner from '../common/Banner';
 import Label from '../common/Label';
+import { useGradual } from '../common/useGradual';
 import { useViewable } from '../common/useViewable';
 import StationSummary from '../station/StationSummary';
 import StopSummary from '../stop/StopSummary';
@@ -53,12 +54,15 @@ const typeOf = item => item.type;
 export default function NearbyList({ refreshing, onRefresh }) {
     const nearby = useNearby();
     const items = useMemo(() => (nearby.around.length > 0 ? listItems(nearby) : []), [nearby]);
+    // The nearest stop has the first frame to itself.
+    const count = useGradual(items.length, items.findIndex(item => item.type === 'nearest') + 1, Infinity);
+    const drawn = useMemo(() => items.slice(0, count), [items, count]);
     const focused = useIsFocused();
     const [viewable, onViewableItemsChanged] = useViewable();
 
     return (
         <FlashList
-            data={items}
+            data={drawn}
             keyExtractor={keyOf}
             getItemType={typeOf}
             renderItem={({ item }) => <View style={styles.item}>{DRAW[item.type](item, focused && viewable.has(item.key))}</View>}

@@ -65,29 +65,29 @@ function SearchResults({ query, onClear }) {
     const renderItem = useCallback(({ item }) => <Result place={item} onPlace={needsPlace && onPlace} />, [needsPlace, onPlace]);
 
     if (query === '') return null;
-    if (!results?.length) {
-        if (!hasStops) return <StopsAwaited />;
-
-        return results ? <Message body={t('search.nothing')} /> : <Message><Shimmer label={t('loading')} /></Message>;
-    }
+    if (!results) return <Message><Shimmer label={t('loading')} /></Message>;
 
     return (
-        <FlashList
-            data={results}
-            keyExtractor={keyOf}
-            renderItem={renderItem}
-            drawDistance={60}
-            maintainVisibleContentPosition={STAY_AT_TOP}
-            keyboardShouldPersistTaps='handled'
-            automaticallyAdjustKeyboardInsets
-            contentContainerStyle={{ paddingBottom: bottom }}
-        />
+        <View dataSet={{ query }} style={styles.results}>
+            <FlashList
+                data={results}
+                keyExtractor={keyOf}
+                renderItem={renderItem}
+                drawDistance={60}
+                maintainVisibleContentPosition={STAY_AT_TOP}
+                keyboardShouldPersistTaps='handled'
+                automaticallyAdjustKeyboardInsets
+                ListEmptyComponent={hasStops ? <Message body={t('search.nothing')} /> : <StopsAwaited />}
+                contentContainerStyle={{ paddingBottom: bottom }}
+            />
+        </View>
     );
 }
 
 export default memo(SearchResults);
 
 const styles = StyleSheet.create({
+    results: { flex: 1 },
     item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row, paddingHorizontal: SPACE.block, paddingBottom: SPACE.row },
     row: { flex: 1, paddingRight: SPACE.block }
 });

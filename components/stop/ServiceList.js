@@ -3,11 +3,13 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAlertedBuses, useFollowedBus, useServicePoll } from '../../includes/live/buses';
 import { SPACE } from '../../includes/theme';
-import AlertSetup from '../alerts/AlertSetup';
+import { deferred } from '../app/deferred';
 import { useGradual } from '../common/useGradual';
 import RouteView from '../route/RouteView';
 import ServiceRow, { SERVICE_ROW_HEIGHT } from './ServiceRow';
 import { useReveal } from './useReveal';
+
+const AlertSetup = deferred('AlertSetup');
 
 const NONE = [];
 const ROWS_ON_SCREEN = 6;

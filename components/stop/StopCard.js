@@ -28,18 +28,18 @@ export default function StopCard({ stopCode, service, onScreen, onClose }) {
         <View testID='stop-card' style={styles.card}>
             <View style={styles.header}>
                 <View style={styles.line}>
-                    <View style={styles.grow}>
-                        <Label role='heading' kind='title' maxFontSizeMultiplier={1.4}>{stop.description}</Label>
-                        {listed && <Label tone='muted' maxFontSizeMultiplier={1.4}>{joinDetails(stop.code, stop.roadName)}</Label>}
-                        {!listed && hasStops && <Label tone='muted'>{t('stop.unknown')}</Label>}
-                    </View>
-                    {onClose && <RoundButton icon='close' label={t('close')} onPress={onClose} />}
-                </View>
-                <View style={styles.line}>
-                    <Pills style={styles.grow}><SourcePills view={view} />{onClose && <SamplePill />}</Pills>
+                    <Label role='heading' kind='title' maxFontSizeMultiplier={1.3} style={styles.title}>{stop.description}</Label>
                     <StarButton favourite={{ kind: 'stop', stopCode, name: stop.description }} label={t('stop.save')} />
                     <RoundButton icon='refresh' label={t('refresh')} aria-busy={refresh.refreshing} onPress={refresh.onRefresh} />
+                    {onClose && <RoundButton icon='close' label={t('close')} onPress={onClose} />}
                 </View>
+                <Pills style={styles.about}>
+                    <Label tone='muted' maxFontSizeMultiplier={1.4} style={styles.words}>
+                        {listed ? joinDetails(stop.code, stop.roadName) : hasStops && t('stop.unknown')}
+                    </Label>
+                    <SourcePills view={view} />
+                    {onClose && <SamplePill />}
+                </Pills>
                 <StopNotes view={view} />
             </View>
             <ServiceList stop={stop} view={view} firstOpen={service} refresh={refresh} />
@@ -50,6 +50,8 @@ export default function StopCard({ stopCode, service, onScreen, onClose }) {
 const styles = StyleSheet.create({
     card: { flex: 1 },
     header: { gap: 4, paddingHorizontal: SPACE.card, paddingBottom: SPACE.row },
-    line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row },
-    grow: { flex: 1 }
+    line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    title: { flex: 1 },
+    about: { minHeight: 24 },
+    words: { flexShrink: 1 }
 });

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
+import { readLanguage } from '../device/language';
 import { storageFault } from '../storage/database';
 import { readLastView } from '../storage/lastView';
 import { setLanguage } from '../text';
@@ -31,7 +31,7 @@ async function openRiderData() {
 }
 
 async function run() {
-    setLanguage(getLocales()[0].languageCode);
+    setLanguage(readLanguage());
     startClock();
     startQueries();
 
