@@ -39,6 +39,7 @@ module.exports = [
             '@stylistic/multiline-ternary': 'off',
             '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
             'import/named': 'error',
+            'import/order': ['error', { 'newlines-between': 'always', 'alphabetize': { order: 'asc', caseInsensitive: true }, 'groups': ['builtin', 'external', ['parent', 'sibling', 'index']] }],
             'import/no-named-as-default-member': 'off',
             'import/no-restricted-paths': ['error', { zones }],
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { PALETTES } from '../includes/theme/palette';
 import { chromiumOptions } from './chromium';
+import { PALETTES } from '../includes/theme/palette';
 
 const { light, dark } = PALETTES;
 

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { DATAMALL_URL } from '../includes/rules/connection';
 import { startDataSource } from './stand-in/dataSource';
 import { DEFAULT_PORT } from './stand-in/http';
+import { DATAMALL_URL } from '../includes/rules/connection';
 
 const projectRoot = path.resolve(__dirname, '..');
 

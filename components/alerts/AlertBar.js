@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCountdown } from './useCountdown';
 import { useAlerts } from '../../includes/live/alerts';
 import { clockTime } from '../../includes/rules/time';
 import { t } from '../../includes/text';
@@ -10,7 +11,6 @@ import { deferred } from '../app/deferred';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
-import { useCountdown } from './useCountdown';
 
 const AlertCards = deferred('AlertCards');
 

@@ -1,7 +1,7 @@
+import CountdownCard from './CountdownCard';
 import { t } from '../../includes/text';
 import Banner from '../common/Banner';
 import Dialog from '../common/Dialog';
-import CountdownCard from './CountdownCard';
 
 export default function AlertCards({ alerts, saveFailed, onClose }) {
     return (

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCountdown } from './useCountdown';
 import { cancelAlert } from '../../includes/live/alerts';
 import { useAtNow } from '../../includes/live/clock';
 import { isDue } from '../../includes/rules/alerts/states';
@@ -14,7 +15,6 @@ import Label from '../common/Label';
 import LevelPill from '../common/LevelPill';
 import MainButton from '../common/MainButton';
 import Pill, { Pills } from '../common/Pill';
-import { useCountdown } from './useCountdown';
 
 /** How much of the wait since the alert was set has passed. */
 function Progress({ alert: { createdAt, targetArrival, gone } }) {

@@ -4,6 +4,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { navigation, openStop } from './actions';
+import { deferred } from './deferred';
+import { linking } from './links';
+import NotFoundScreen from './NotFoundScreen';
+import ScreenShell from './ScreenShell';
+import TabBar from './TabBar';
 import { useLaunch } from '../../includes/live/launch';
 import { t } from '../../includes/text';
 import { SchemeContext } from '../../includes/theme';
@@ -11,12 +17,6 @@ import { navigationTheme } from '../../includes/theme/libraryThemes';
 import NearbyScreen from '../nearby/NearbyScreen';
 import SearchScreen from '../search/SearchScreen';
 import StopScreen from '../stop/StopScreen';
-import { navigation, openStop } from './actions';
-import { deferred } from './deferred';
-import { linking } from './links';
-import NotFoundScreen from './NotFoundScreen';
-import ScreenShell from './ScreenShell';
-import TabBar from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -33,12 +33,13 @@ const PAGE = { headerShown: false, presentation: Platform.OS === 'web' ? 'transp
 const SHEET = { presentation: 'containedTransparentModal', animation: 'none', contentStyle: { backgroundColor: 'transparent' } };
 
 const shell = ({ children }) => <ScreenShell>{children}</ScreenShell>;
+const tabShell = ({ route, children }) => <ScreenShell tabKey={route.key}>{children}</ScreenShell>;
 const tabBar = props => <TabBar {...props} />;
 const pageTitle = { formatter: () => t('appName') };
 
 function Tabs() {
     return (
-        <Tab.Navigator tabBar={tabBar} screenLayout={shell} screenOptions={{ headerShown: false }}>
+        <Tab.Navigator tabBar={tabBar} screenLayout={tabShell} screenOptions={{ headerShown: false }}>
             <Tab.Screen name='Nearby' component={NearbyScreen} />
             <Tab.Screen name='Map' component={MapScreen} />
             <Tab.Screen name='Favourites' component={FavouritesScreen} />

@@ -1,7 +1,7 @@
+import { goHome } from './actions';
 import { t } from '../../includes/text';
 import Message from '../common/Message';
 import Page from '../common/Page';
-import { goHome } from './actions';
 
 export default function NotFoundScreen() {
     return (

@@ -2,9 +2,9 @@ import { createElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
 
+import { loadDeferred, useDeferred } from './deferred';
 import { afterFirstTimes } from '../../includes/live/firstTimes';
 import { useNotices } from '../../includes/live/notices';
-import { loadDeferred, useDeferred } from './deferred';
 
 function ToastsWhenLoaded() {
     const Toasts = useDeferred('Toasts');

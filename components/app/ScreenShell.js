@@ -1,9 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
+import { afterPaint } from '../../includes/live/afterPaint';
 import { t } from '../../includes/text';
 import Message from '../common/Message';
+import { OnScreenContext } from '../common/onScreen';
 import Page from '../common/Page';
 
 function Broken({ resetErrorBoundary }) {
@@ -15,14 +18,24 @@ function Broken({ resetErrorBoundary }) {
 }
 
 /** Keeps a screen's errors to itself, and a covered screen out of a browser keyboard's reach. */
-export default function ScreenShell({ children }) {
+export default function ScreenShell({ tabKey, children }) {
+    const focused = useIsFocused();
+    const otherTab = useNavigationState(({ routes, index }) => Boolean(tabKey) && routes[index].key !== tabKey);
+    const [onScreen, setOnScreen] = useState(focused);
+
+    useEffect(() => afterPaint(() => setOnScreen(focused)), [focused]);
+
     return (
-        <View inert={!useIsFocused()} style={styles.fill}>
-            <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>
+        <View inert={!onScreen} style={[styles.fill, otherTab && !onScreen && styles.hidden]}>
+            <OnScreenContext value={onScreen}>
+                <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>
+            </OnScreenContext>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 }
+    fill: { flex: 1 },
+    // A browser goes on painting a tab that lies under another.
+    hidden: Platform.select({ web: { visibility: 'hidden' }, default: {} })
 });

@@ -1,12 +1,12 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { deferred } from './deferred';
 import { useConnection } from '../../includes/live/connection';
 import { useLaunch } from '../../includes/live/launch';
 import { useNotices } from '../../includes/live/notices';
 import { t } from '../../includes/text';
 import Message from '../common/Message';
-import { deferred } from './deferred';
 
 const KeyScreen = deferred('KeyScreen');
 

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { warmUp } from './warmUp';
+import { afterFirstTimes } from '../../includes/live/firstTimes';
 import { t } from '../../includes/text';
 import Message from '../common/Message';
 
@@ -11,7 +13,9 @@ export async function loadDeferred() {
     useParts.setState({ failed: false });
 
     try {
-        useParts.setState({ parts: (await import('./deferredParts')).PARTS });
+        const { PARTS, WARM_UP } = await import('./deferredParts');
+        if (!useParts.getState().parts) afterFirstTimes().then(() => warmUp(WARM_UP));
+        useParts.setState({ parts: PARTS });
     } catch {
         useParts.setState({ failed: true });
     }

@@ -13,3 +13,14 @@ export const PARTS = {
     StationScreen: () => require('../station/StationScreen').default,
     Toasts: () => require('./Toasts').default
 };
+
+/** The same code in the order that riders are likely to need it, with the large libraries as steps of their own. */
+export const WARM_UP = [
+    PARTS.AlertSetup,
+    PARTS.SearchResults,
+    () => require('react-native-worklets'),
+    () => require('react-native-reanimated'),
+    () => require('react-native-gesture-handler'),
+    () => require('react-native-sortables'),
+    ...Object.values(PARTS)
+];

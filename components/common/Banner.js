@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE, themed } from '../../includes/theme';
 import Label from './Label';
 import MainButton from './MainButton';
+import { RADIUS, SPACE, themed } from '../../includes/theme';
 
 /** Something that the rider should know, with what they can do about it. */
 export default function Banner({ text, action, onAction, style }) {

@@ -1,10 +1,10 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '../../includes/text';
-import { RADIUS, SPACE, themed, WIDTH } from '../../includes/theme';
 import Label from './Label';
 import RoundButton from './RoundButton';
+import { t } from '../../includes/text';
+import { RADIUS, SPACE, themed, WIDTH } from '../../includes/theme';
 
 /** A modal panel at the foot of the screen, within a thumb's reach. */
 export default function Dialog({ title, onClose, children }) {

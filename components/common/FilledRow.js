@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import Tap from './Tap';
+import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 
 /** A pressable row of a list. It is grey while what it shows is not live. */
 export default function FilledRow({ greyed = false, style, ...props }) {

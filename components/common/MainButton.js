@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE, themed } from '../../includes/theme';
 import Label from './Label';
 import Tap from './Tap';
+import { RADIUS, SPACE, themed } from '../../includes/theme';
 
 /** A button with words. `quiet` is for the lesser of two. */
 export default function MainButton({ label, quiet = false, style, ...props }) {

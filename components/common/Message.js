@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../includes/theme';
 import Label from './Label';
 import MainButton from './MainButton';
+import { SPACE } from '../../includes/theme';
 
 /** An empty, waiting or failed state, and what to do next. */
 export default function Message({ title, body, action, onAction, children }) {

@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '../../includes/text';
-import { SPACE, themed, WIDTH } from '../../includes/theme';
-import { goBack } from '../app/actions';
 import Label from './Label';
 import { Pills } from './Pill';
 import RoundButton from './RoundButton';
 import SamplePill from './SamplePill';
+import { t } from '../../includes/text';
+import { SPACE, themed, WIDTH } from '../../includes/theme';
+import { goBack } from '../app/actions';
 
 /** A screen's frame: clear of the notch, with a heavy title and its round buttons. A `tab` has no way back. */
 export default function Page({ title, actions, tab = false, wide = false, showsData = false, children }) {

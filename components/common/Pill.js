@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, themed } from '../../includes/theme';
 import Label from './Label';
+import { RADIUS, themed } from '../../includes/theme';
 
 /** A short label on a tint. `tone` is 'accent', 'green', 'amber', 'red' or 'offline'. */
 export default function Pill({ tone, label, children }) {

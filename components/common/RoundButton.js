@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, themed, TOUCH_TARGET } from '../../includes/theme';
 import Icon from './Icon';
 import Tap from './Tap';
+import { RADIUS, themed, TOUCH_TARGET } from '../../includes/theme';
 
 export default function RoundButton({ icon, label, tone, plain = false, ...props }) {
     const styles = useStyles();

@@ -1,6 +1,6 @@
+import Pill from './Pill';
 import { useIsSample } from '../../includes/live/source';
 import { t } from '../../includes/text';
-import Pill from './Pill';
 
 /** Simulated times must never pass for real ones, so this stands where it cannot be scrolled away. */
 export default function SamplePill() {

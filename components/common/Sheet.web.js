@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useOnScreen } from './onScreen';
 import { RADIUS, SPACE, themed, WIDTH } from '../../includes/theme';
 
 /** In a browser a sheet is closed with Back, Escape or a click beside it, so it needs none of the drag code. */
 export default function Sheet({ onClose, children }) {
     const styles = useStyles();
-    const onTop = useIsFocused();
+    const onTop = useOnScreen();
 
     useEffect(() => {
         if (!onTop) return undefined;

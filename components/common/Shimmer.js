@@ -2,9 +2,9 @@ import MaskedView from '@react-native-masked-view/masked-view';
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { themed } from '../../includes/theme';
 import Label from './Label';
 import { NATIVE_DRIVER, useMotion } from './motion';
+import { themed } from '../../includes/theme';
 
 const SWEEP = 1200;
 

@@ -1,5 +1,5 @@
-import { addFavourite, useIsFavourite } from '../../includes/live/favourites';
 import RoundButton from './RoundButton';
+import { addFavourite, useIsFavourite } from '../../includes/live/favourites';
 
 export default function StarButton({ favourite, label }) {
     const saved = useIsFavourite(favourite);

@@ -1,13 +1,13 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import FavouriteTimes from './FavouriteTimes';
+import { openFavourite } from './openFavourite';
+import SwipeToDelete from './SwipeToDelete';
 import { favouriteLabel, moveFavourite, removeFavourite } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
 import { SPACE } from '../../includes/theme';
 import RoundButton from '../common/RoundButton';
-import FavouriteTimes from './FavouriteTimes';
-import { openFavourite } from './openFavourite';
-import SwipeToDelete from './SwipeToDelete';
 
 /** What a drag or a swipe does, for a screen reader's actions and for the buttons shown while editing. */
 const ACTIONS = {
@@ -28,7 +28,6 @@ function FavouriteRow({ favourite, onScreen, editing, wasDrag }) {
                     <FavouriteTimes
                         testID='favourite'
                         favourite={favourite}
-                        label={label}
                         onScreen={onScreen}
                         // A browser reports the end of a swipe or a drag as a click too.
                         onPress={() => wasSwipe() || wasDrag() || openFavourite(favourite)}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { favouriteLabel } from '../../includes/live/favourites';
 import { useStopView } from '../../includes/live/stopView';
 import { useStop, useTables } from '../../includes/live/tables';
 import { findStation } from '../../includes/rules/stations';
@@ -50,7 +51,8 @@ function SavedBus({ stop, serviceNo, label, onScreen, ...props }) {
 }
 
 /** A favourite with its live times or crowd levels. One that has gone from the tables keeps its place and says so. */
-export default function FavouriteTimes({ favourite, label, onScreen, ...props }) {
+export default function FavouriteTimes({ favourite, onScreen, ...props }) {
+    const label = favouriteLabel(favourite);
     const stop = useStop(favourite.stopCode);
     const hasStops = useTables(tables => tables.stops.length > 0);
 

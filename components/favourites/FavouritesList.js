@@ -1,15 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import FavouriteRow from './FavouriteRow';
 import { reorderFavourites } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
 import { SPACE } from '../../includes/theme';
 import Label from '../common/Label';
-import FavouriteRow from './FavouriteRow';
+import { useOnScreen } from '../common/onScreen';
 
 // The sortable list draws every row that it is given, so it is given more only as the rider scrolls.
 const ROWS_AT_A_TIME = 12;
@@ -25,7 +25,7 @@ function rowsOnScreen({ top, height, contentHeight }, count) {
 }
 
 export default function FavouritesList({ list, editing }) {
-    const focused = useIsFocused();
+    const focused = useOnScreen();
     const scroller = useAnimatedRef();
     const metrics = useRef({ top: 0, height: 0, contentHeight: 0 });
     const [first, setFirst] = useState(0);

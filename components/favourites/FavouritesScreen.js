@@ -1,17 +1,36 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import FavouritesList from './FavouritesList';
+import FavouriteTimes from './FavouriteTimes';
+import { openFavourite } from './openFavourite';
 import { useFavourites } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
+import { SPACE } from '../../includes/theme';
 import MainButton from '../common/MainButton';
 import Message from '../common/Message';
 import Page from '../common/Page';
+import { useGradual } from '../common/useGradual';
 import { StorageBanner } from '../nearby/NearbyNotices';
 import BesideStopCard from '../stop/BesideStopCard';
-import FavouritesList from './FavouritesList';
+
+const ROWS_ON_SCREEN = 6;
+
+/** The first frame's rows. Setting up the dragging takes longer than a tab should take to open. */
+function StillList({ list }) {
+    return (
+        <View style={styles.still}>
+            {list.slice(0, ROWS_ON_SCREEN).map(favourite => (
+                <FavouriteTimes key={favourite.id} favourite={favourite} onScreen={false} onPress={() => openFavourite(favourite)} />
+            ))}
+        </View>
+    );
+}
 
 export default function FavouritesScreen() {
     const list = useFavourites(favourites => favourites.list);
     const [editing, setEditing] = useState(false);
+    const sortable = useGradual(1, 0, 1) > 0;
     const edit = list.length > 0 && (
         <MainButton quiet label={t(editing ? 'favourites.done' : 'favourites.edit')} onPress={() => setEditing(!editing)} />
     );
@@ -20,8 +39,13 @@ export default function FavouritesScreen() {
         <Page tab wide showsData title={t('tabs.Favourites')} actions={edit}>
             <BesideStopCard>
                 <StorageBanner />
-                {list.length > 0 ? <FavouritesList list={list} editing={editing} /> : <Message body={t('favourites.empty')} />}
+                {list.length === 0 && <Message body={t('favourites.empty')} />}
+                {list.length > 0 && (sortable ? <FavouritesList list={list} editing={editing} /> : <StillList list={list} />)}
             </BesideStopCard>
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    still: { flex: 1, gap: SPACE.row, overflow: 'hidden', paddingHorizontal: SPACE.block }
+});

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { openFavourite } from './openFavourite';
 import { favouriteLabel, useFavourites } from '../../includes/live/favourites';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
 import { useGradual } from '../common/useGradual';
-import { openFavourite } from './openFavourite';
 
 const ICONS = { stop: 'bus-stop', service: 'bus', station: 'train' };
 const CHIPS_ON_SCREEN = 6;

@@ -3,11 +3,11 @@ import { memo, useContext, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
+import { keyOfPlace, nameOfPlace, openPlace, PlaceMark, RiderMark } from './Markers';
+import PlainMap from './PlainMap';
 import { fromRegion, toRegion } from '../../includes/rules/mapView';
 import { t } from '../../includes/text';
 import { SchemeContext } from '../../includes/theme';
-import { keyOfPlace, nameOfPlace, openPlace, PlaceMark, RiderMark } from './Markers';
-import PlainMap from './PlainMap';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 const DRAWN_WITHIN = 400;

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import MapGround from './MapGround';
 import { useHeading, useLocation } from '../../includes/live/location';
 import { useNearby } from '../../includes/live/nearby';
 import { useTables } from '../../includes/live/tables';
@@ -10,16 +10,16 @@ import { CITY_CENTRE } from '../../includes/rules/nearby';
 import { STATIONS } from '../../includes/rules/stations';
 import { t } from '../../includes/text';
 import { SPACE } from '../../includes/theme';
+import { useOnScreen } from '../common/onScreen';
 import Page from '../common/Page';
 import Pill from '../common/Pill';
 import RoundButton from '../common/RoundButton';
-import MapGround from './MapGround';
 
 export default function MapScreen() {
     const fix = useLocation(location => location.fix);
     const centre = useNearby(nearby => nearby.centre);
     const stops = useTables(tables => tables.stops);
-    const heading = useHeading(useIsFocused() && fix !== null);
+    const heading = useHeading(useOnScreen() && fix !== null);
     const [size, setSize] = useState(null);
     // The map follows the rider until they move it.
     const [moved, setMoved] = useState(null);

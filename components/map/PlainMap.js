@@ -1,6 +1,7 @@
 import { memo, useMemo, useState } from 'react';
 import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
 
+import { keyOfPlace, nameOfPlace, openPlace, PlaceMark, RiderMark } from './Markers';
 import { dragged, toPoint } from '../../includes/rules/mapView';
 import { t } from '../../includes/text';
 import { SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
@@ -8,7 +9,6 @@ import Label from '../common/Label';
 import RoundButton from '../common/RoundButton';
 import Tap from '../common/Tap';
 import { useGradual } from '../common/useGradual';
-import { keyOfPlace, nameOfPlace, openPlace, PlaceMark, RiderMark } from './Markers';
 
 const ZOOMS = { least: 13, most: 19, named: 17 };
 const SLOP = 6;

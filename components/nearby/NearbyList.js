@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import NearestCard from './NearestCard';
 import { useNearby } from '../../includes/live/nearby';
 import { areTwins, isFarAway, isWalkable } from '../../includes/rules/nearby';
 import { stationsWithin } from '../../includes/rules/stations';
@@ -12,11 +12,11 @@ import { SPACE } from '../../includes/theme';
 import { openSearch } from '../app/actions';
 import Banner from '../common/Banner';
 import Label from '../common/Label';
+import { useOnScreen } from '../common/onScreen';
 import { useGradual } from '../common/useGradual';
 import { useViewable } from '../common/useViewable';
 import StationSummary from '../station/StationSummary';
 import StopSummary from '../stop/StopSummary';
-import NearestCard from './NearestCard';
 
 const STATIONS_WITHIN = 1000;
 // The list would otherwise follow a row that moves down when the rider walks.
@@ -57,7 +57,7 @@ export default function NearbyList({ refreshing, onRefresh }) {
     // The nearest stop has the first frame to itself.
     const count = useGradual(items.length, items.findIndex(item => item.type === 'nearest') + 1, Infinity);
     const drawn = useMemo(() => items.slice(0, count), [items, count]);
-    const focused = useIsFocused();
+    const focused = useOnScreen();
     const [viewable, onViewableItemsChanged] = useViewable();
 
     return (

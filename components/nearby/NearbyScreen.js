@@ -1,7 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import NearbyList from './NearbyList';
+import { LocationBanner, NoStopsYet, StorageBanner } from './NearbyNotices';
+import Welcome from './Welcome';
 import { firstTimesAreShown } from '../../includes/live/firstTimes';
 import { isLocationOff, useLocation } from '../../includes/live/location';
 import { useNearby } from '../../includes/live/nearby';
@@ -9,18 +11,16 @@ import { useSettings } from '../../includes/live/settings';
 import { t } from '../../includes/text';
 import AlertBar from '../alerts/AlertBar';
 import { openSearch, openSettingsScreen } from '../app/actions';
+import { useOnScreen } from '../common/onScreen';
 import Page from '../common/Page';
 import RoundButton from '../common/RoundButton';
 import { useRefresh } from '../common/useRefresh';
 import FavouritesStrip from '../favourites/FavouritesStrip';
 import SearchBox from '../search/SearchBox';
 import BesideStopCard from '../stop/BesideStopCard';
-import NearbyList from './NearbyList';
-import { LocationBanner, NoStopsYet, StorageBanner } from './NearbyNotices';
-import Welcome from './Welcome';
 
 function WhenFocused({ children }) {
-    return useIsFocused() && children;
+    return useOnScreen() && children;
 }
 
 export default function NearbyScreen() {

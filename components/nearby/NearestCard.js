@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFixQuality } from '../../includes/live/location';
 import { useNearby } from '../../includes/live/nearby';
 import { useStopView } from '../../includes/live/stopView';
+import { useRoutesAhead } from '../../includes/live/tables';
 import { t } from '../../includes/text';
 import { distanceText, joinDetails } from '../../includes/text/phrases';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
@@ -12,6 +12,7 @@ import { openSearch, openStop } from '../app/actions';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
+import { useOnScreen } from '../common/onScreen';
 import Pill, { Pills } from '../common/Pill';
 import Shimmer from '../common/Shimmer';
 import Tap from '../common/Tap';
@@ -57,7 +58,7 @@ function Aside({ title, detail, icon, onPress }) {
 
 /** The stop across the road, which may well be the one that the rider is at. */
 function Twin({ stop }) {
-    const { rows } = useStopView(stop.code, useIsFocused());
+    const { rows } = useStopView(stop.code, useOnScreen());
 
     return (
         <Aside
@@ -75,6 +76,7 @@ function NearestCard({ stop, distanceM, twin }) {
     const view = useStopView(stop.code, false);
     const isPlace = useNearby(nearby => nearby.isPlace);
     const count = useGradual(view.rows.length, ROWS_ON_SCREEN);
+    useRoutesAhead(view.rows);
     const towards = twin && towardsText(view.rows);
 
     return (

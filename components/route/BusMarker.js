@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
+import Rail, { RAIL_WIDTH } from './Rail';
 import { t } from '../../includes/text';
 import { joinSpoken } from '../../includes/text/phrases';
 import { SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
@@ -8,7 +9,6 @@ import Icon from '../common/Icon';
 import Label from '../common/Label';
 import LevelPill from '../common/LevelPill';
 import { NATIVE_DRIVER, useMotion } from '../common/motion';
-import Rail, { RAIL_WIDTH } from './Rail';
 
 const BADGE = 28;
 // How far the badge travels from one end of its hop to the other.

@@ -1,6 +1,9 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import BusMarker from './BusMarker';
+import Rail from './Rail';
+import RouteStop from './RouteStop';
 import { useAtNow } from '../../includes/live/clock';
 import { approachLine } from '../../includes/rules/routeLine';
 import { clockTime, minutesUntil } from '../../includes/rules/time';
@@ -9,9 +12,6 @@ import { TOUCH_TARGET } from '../../includes/theme';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
 import { useGradual } from '../common/useGradual';
-import BusMarker from './BusMarker';
-import Rail from './Rail';
-import RouteStop from './RouteStop';
 
 const LINES_ON_SCREEN = 12;
 

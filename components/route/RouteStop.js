@@ -1,6 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Rail from './Rail';
 import { useStop } from '../../includes/live/tables';
 import { stationBeside } from '../../includes/rules/stations';
 import { t } from '../../includes/text';
@@ -10,7 +11,6 @@ import { openStop } from '../app/actions';
 import Label from '../common/Label';
 import LineChips from '../common/LineChips';
 import Tap from '../common/Tap';
-import Rail from './Rail';
 
 function estimateText(count) {
     return count < 100 ? t('route.estimate', { count }) : t('route.estimateHours', { hours: Math.floor(count / 60), minutes: count % 60 });

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import RouteLine from './RouteLine';
 import { useBusesOnRoute } from '../../includes/live/buses';
 import { useAtNow } from '../../includes/live/clock';
 import { useTables } from '../../includes/live/tables';
@@ -13,7 +14,6 @@ import DownloadProgress from '../common/DownloadProgress';
 import Label from '../common/Label';
 import StarButton from '../common/StarButton';
 import { busFavourite } from '../stop/ServiceParts';
-import RouteLine from './RouteLine';
 
 function Hours({ timetables }) {
     const day = useAtNow(useCallback(now => serviceDay(timetables, now), [timetables]));
@@ -51,7 +51,7 @@ export default function RouteView({ stop, row, service: { direction, timetables 
     const reason = reasonFor(trace, bus?.slot);
 
     return (
-        <View>
+        <View style={styles.route}>
             <View style={styles.header}>
                 <View style={styles.notes}>
                     <Hours timetables={timetables} />
@@ -68,6 +68,7 @@ export default function RouteView({ stop, row, service: { direction, timetables 
 }
 
 const styles = StyleSheet.create({
+    route: { marginTop: -SPACE.row, marginBottom: SPACE.row },
     waiting: { gap: SPACE.row, padding: SPACE.card },
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row, paddingLeft: SPACE.block, paddingRight: 4, paddingVertical: 6 },
     notes: { flex: 1, gap: 2 }

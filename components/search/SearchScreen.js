@@ -1,7 +1,7 @@
+import SearchBox from './SearchBox';
 import { t } from '../../includes/text';
 import Message from '../common/Message';
 import Page from '../common/Page';
-import SearchBox from './SearchBox';
 
 export default function SearchScreen() {
     return (

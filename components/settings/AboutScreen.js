@@ -2,13 +2,13 @@ import Constants from 'expo-constants';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import PaperPage from './PaperPage';
 import licences from '../../assets/licences.json';
 import { t } from '../../includes/text';
 import { SPACE, TOUCH_TARGET } from '../../includes/theme';
 import Card from '../common/Card';
 import Label from '../common/Label';
 import Tap from '../common/Tap';
-import PaperPage from './PaperPage';
 
 const CREDITS = {
     lta: 'https://data.gov.sg/open-data-licence',

@@ -2,6 +2,8 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { List, SegmentedButtons } from 'react-native-paper';
 
+import KeyCard from './KeyCard';
+import PaperPage from './PaperPage';
 import { useAtNow } from '../../includes/live/clock';
 import { useConnection } from '../../includes/live/connection';
 import { changeSettings, useSettings } from '../../includes/live/settings';
@@ -16,8 +18,6 @@ import DownloadProgress from '../common/DownloadProgress';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
 import MainButton from '../common/MainButton';
-import KeyCard from './KeyCard';
-import PaperPage from './PaperPage';
 
 const THEMES = ['system', 'light', 'dark'];
 

@@ -6,8 +6,8 @@ import { clockTime } from '../../includes/rules/time';
 import { t } from '../../includes/text';
 import { joinSpoken } from '../../includes/text/phrases';
 import { useColours } from '../../includes/theme';
-import LevelPill from '../common/LevelPill';
 import { LEVELS } from '../common/LevelMark';
+import LevelPill from '../common/LevelPill';
 import { Pills } from '../common/Pill';
 
 const HEIGHT = 76;

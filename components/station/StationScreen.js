@@ -1,7 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
+import CrowdNow from './CrowdNow';
+import ForecastBars from './ForecastBars';
 import { useAtNow } from '../../includes/live/clock';
 import { useCrowd } from '../../includes/live/crowd';
 import { forecastAhead } from '../../includes/rules/crowd';
@@ -13,11 +14,10 @@ import Card from '../common/Card';
 import Label from '../common/Label';
 import LineChips from '../common/LineChips';
 import Message from '../common/Message';
+import { useOnScreen } from '../common/onScreen';
 import Page, { PageScroll } from '../common/Page';
 import { Pills } from '../common/Pill';
 import StarButton from '../common/StarButton';
-import CrowdNow from './CrowdNow';
-import ForecastBars from './ForecastBars';
 
 function summaryOf({ slots, quietest, allQuiet }, forecast) {
     if (allQuiet) return t('station.allQuiet');
@@ -28,7 +28,7 @@ function summaryOf({ slots, quietest, allQuiet }, forecast) {
 }
 
 function Line({ platform }) {
-    const onScreen = useIsFocused();
+    const onScreen = useOnScreen();
     const forecast = useCrowd('forecast', platform.trainLine, onScreen);
     const ahead = useAtNow(useCallback(now => forecastAhead(forecast?.readings ?? [], platform.code, now), [forecast, platform]));
 

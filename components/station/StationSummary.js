@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import CrowdNow from './CrowdNow';
 import { SPACE } from '../../includes/theme';
 import { openStation } from '../app/actions';
 import FilledRow, { useRowStyles } from '../common/FilledRow';
 import Label from '../common/Label';
 import LineChips from '../common/LineChips';
 import { Pills } from '../common/Pill';
-import CrowdNow from './CrowdNow';
 
 /** A station with each of its lines' crowd level. */
 function StationSummary({ station, detail, onScreen, ...props }) {

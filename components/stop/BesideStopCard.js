@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import StopCard from './StopCard';
 import { useNearby } from '../../includes/live/nearby';
 import { t } from '../../includes/text';
 import { SPACE, WIDTH } from '../../includes/theme';
 import { usePane } from '../app/actions';
 import Card from '../common/Card';
 import Message from '../common/Message';
-import StopCard from './StopCard';
+import { useOnScreen } from '../common/onScreen';
 
 function Pane() {
-    const onScreen = useIsFocused();
+    const onScreen = useOnScreen();
     const params = usePane(pane => pane.params);
     const nearest = useNearby(({ around }) => around[0]?.stop.code);
     const stopCode = params?.code ?? nearest;

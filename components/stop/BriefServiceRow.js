@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import Departure, { Columns } from './Departure';
+import { isAwaited, saveOnLongPress, ServiceName, ServiceNote } from './ServiceParts';
 import { t } from '../../includes/text';
 import { spokenBus, spokenRow } from '../../includes/text/phrases';
 import { openStop } from '../app/actions';
 import FilledRow, { useRowStyles } from '../common/FilledRow';
-import Departure, { Columns } from './Departure';
-import { isAwaited, saveOnLongPress, ServiceName, ServiceNote } from './ServiceParts';
 
 /** A service and its three buses, for a glance. A tap opens its route in the Stop card. */
 function BriefServiceRow({ stop, row, source }) {

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { t } from '../../includes/text';
 import { visitText } from '../../includes/text/phrases';
@@ -12,10 +13,8 @@ const LARGEST_TEXT = 1.6;
 
 /** A row's three aligned columns. `children(slot)` draws a bus, and an unused slot shows a dash. */
 export function Columns({ slots, children }) {
-    const { fontScale } = useWindowDimensions();
-
     return (
-        <View style={[styles.columns, { flexBasis: SLOTS.length * COLUMN_WIDTH * fontScale }]}>
+        <View style={[styles.columns, { flexBasis: SLOTS.length * COLUMN_WIDTH * PixelRatio.getFontScale() }]}>
             {SLOTS.map(place => (
                 <View key={place} style={styles.column}>
                     {slots[place] ? children(slots[place]) : (
@@ -34,7 +33,7 @@ export function Caption({ tone = 'muted', style, ...props }) {
 }
 
 /** A bus's minutes and load, in grey unless they are live. */
-export default function Departure({ slot, live }) {
+function Departure({ slot, live }) {
     const { minutes, load, monitored, visit, otherDestination } = slot;
     const tone = live ? 'text' : 'offline';
     const loadTone = live && load ? LEVELS[load].toneOnRow : 'offline';
@@ -57,6 +56,8 @@ export default function Departure({ slot, live }) {
         </>
     );
 }
+
+export default memo(Departure);
 
 const styles = StyleSheet.create({
     columns: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },

@@ -1,18 +1,19 @@
-import { useCallback, useRef, useState } from 'react';
+import { Fragment, useCallback, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
+import ServiceRow, { SERVICE_ROW_HEIGHT } from './ServiceRow';
+import { useReveal } from './useReveal';
 import { useAlertedBuses, useFollowedBus, useServicePoll } from '../../includes/live/buses';
+import { useRoutesAhead } from '../../includes/live/tables';
 import { SPACE } from '../../includes/theme';
 import { deferred } from '../app/deferred';
 import { useGradual } from '../common/useGradual';
 import RouteView from '../route/RouteView';
-import ServiceRow, { SERVICE_ROW_HEIGHT } from './ServiceRow';
-import { useReveal } from './useReveal';
 
 const AlertSetup = deferred('AlertSetup');
 
 const NONE = [];
-const ROWS_ON_SCREEN = 6;
+const ROWS_AT_A_TIME = 3;
 
 const Spacer = ({ rows }) => rows > 0 && <View style={{ height: rows * (SERVICE_ROW_HEIGHT + SPACE.row) }} />;
 
@@ -27,13 +28,15 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
     // With no bus picked, or once it has left, the route is that of the next bus.
     const chosen = (openRow?.slots.find(slot => slot.index === followed) ?? openRow?.slots[0])?.index ?? -1;
 
+    useRoutesAhead(rows);
+
     const scroller = useRef(null);
     const reveal = useReveal(scroller, open);
 
     // Drawing starts at the row that the rider came for, and spreads from there.
     const anchor = Math.max(0, rows.findIndex(row => row.key === firstOpen));
-    const firstCount = firstOpen ? 1 : ROWS_ON_SCREEN;
-    const count = useGradual(rows.length + 1, firstCount, ROWS_ON_SCREEN / 2);
+    const firstCount = firstOpen ? 1 : ROWS_AT_A_TIME;
+    const count = useGradual(rows.length + 1, firstCount, ROWS_AT_A_TIME);
     const from = Math.max(0, anchor - (count - firstCount));
     const to = anchor + count;
 
@@ -54,8 +57,9 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
             >
                 <Spacer rows={from} />
                 {rows.slice(from, to).map(row => (
-                    <View key={row.key} ref={row === openRow ? reveal.rowRef : null} collapsable={false} style={styles.service}>
+                    <Fragment key={row.key}>
                         <ServiceRow
+                            ref={row === openRow ? reveal.rowRef : null}
                             stop={stop}
                             row={row}
                             source={source}
@@ -76,7 +80,7 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
                                 reveal={reveal}
                             />
                         )}
-                    </View>
+                    </Fragment>
                 ))}
                 <Spacer rows={rows.length - to} />
             </ScrollView>
@@ -86,6 +90,5 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
 }
 
 const styles = StyleSheet.create({
-    list: { paddingHorizontal: SPACE.block, paddingBottom: SPACE.card },
-    service: { marginBottom: SPACE.row }
+    list: { paddingHorizontal: SPACE.block, paddingBottom: SPACE.card }
 });

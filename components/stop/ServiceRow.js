@@ -1,6 +1,8 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Departure, { Caption, Columns } from './Departure';
+import { busFavourite, isAwaited, saveOnLongPress, ServiceName, ServiceNote } from './ServiceParts';
 import { useIsFavourite } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
 import { joinSpoken, spokenBus, spokenMinutes, spokenRow, spokenSlot } from '../../includes/text/phrases';
@@ -8,38 +10,27 @@ import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import { useRowStyles } from '../common/FilledRow';
 import Icon from '../common/Icon';
 import Tap from '../common/Tap';
-import Departure, { Caption, Columns } from './Departure';
-import { busFavourite, isAwaited, saveOnLongPress, ServiceName, ServiceNote } from './ServiceParts';
 
 export const SERVICE_ROW_HEIGHT = 116;
 
-const spokenDeparture = (row, slot, live) => joinSpoken(
-    spokenBus(row),
-    spokenSlot(slot),
-    slot.busType && t(`spoken.busType.${slot.busType}`),
-    slot.wheelchair && t('spoken.wheelchair'),
-    !live && t('spoken.notLive')
-);
-
-/**
- * A service in the Stop card. `chosen` is the bus whose route is open, and `alerted` lists the buses with an alert,
- * both by their index in the reply.
- */
-function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell }) {
+/** One bus: a tap lists its times along the route, and its bell sets an alert. `bus` is its spoken name. */
+const Bus = memo(function Bus({ rowKey, bus, slot, live, chosen, alerted, saving, onToggle, onBell }) {
     const styles = useStyles();
-    const rowStyles = useRowStyles();
-    const saved = useIsFavourite(busFavourite(stop, row.serviceNo));
-    const saving = saveOnLongPress(stop, row.serviceNo);
-    const live = source === 'live';
-    const awaited = row.slots.length === 0 && isAwaited(source);
+    const spoken = joinSpoken(
+        bus,
+        spokenSlot(slot),
+        slot.busType && t(`spoken.busType.${slot.busType}`),
+        slot.wheelchair && t('spoken.wheelchair'),
+        !live && t('spoken.notLive')
+    );
 
-    const drawBus = slot => (
+    return (
         <>
             <Tap
                 testID='departure'
-                aria-label={spokenDeparture(row, slot, live)}
-                onPress={() => onToggle(row.key, slot.index)}
-                style={[styles.departure, slot.index === chosen && styles.chosen]}
+                aria-label={spoken}
+                onPress={() => onToggle(rowKey, slot.index)}
+                style={[styles.departure, chosen && styles.chosen]}
                 {...saving}
             >
                 <Departure slot={slot} live={live} />
@@ -49,21 +40,44 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
                 </View>
             </Tap>
             <Tap
-                aria-label={t(alerted.includes(slot.index) ? 'bell.change' : 'bell.set', {
-                    bus: spokenBus(row), minutes: spokenMinutes(slot.minutes)
-                })}
-                onPress={() => onBell(row.key, slot.index)}
+                aria-label={t(alerted ? 'bell.change' : 'bell.set', { bus, minutes: spokenMinutes(slot.minutes) })}
+                onPress={() => onBell(rowKey, slot.index)}
                 style={styles.bell}
             >
-                {alerted.includes(slot.index)
-                    ? <Icon name='bell-ring' size={22} tone='accent' />
-                    : <Icon name='bell-outline' size={22} tone='muted' />}
+                <Icon name={alerted ? 'bell-ring' : 'bell-outline'} size={22} tone={alerted ? 'accent' : 'muted'} />
             </Tap>
         </>
     );
+});
+
+/**
+ * A service in the Stop card. `chosen` is the bus whose route is open, and `alerted` lists the buses with an alert,
+ * both by their index in the reply.
+ */
+function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell, ref }) {
+    const styles = useStyles();
+    const rowStyles = useRowStyles();
+    const saved = useIsFavourite(busFavourite(stop, row.serviceNo));
+    const saving = useMemo(() => saveOnLongPress(stop, row.serviceNo), [stop, row.serviceNo]);
+    const live = source === 'live';
+    const awaited = row.slots.length === 0 && isAwaited(source);
+
+    const drawBus = slot => (
+        <Bus
+            rowKey={row.key}
+            bus={spokenBus(row)}
+            slot={slot}
+            live={live}
+            chosen={slot.index === chosen}
+            alerted={alerted.includes(slot.index)}
+            saving={saving}
+            onToggle={onToggle}
+            onBell={onBell}
+        />
+    );
 
     return (
-        <View testID='service-row' style={[rowStyles.row, !live && rowStyles.greyed, styles.row]}>
+        <View ref={ref} testID='service-row' style={[rowStyles.row, !live && rowStyles.greyed, styles.row]}>
             <Tap
                 aria-label={awaited ? spokenBus(row) : spokenRow(row, live)}
                 aria-expanded={open}
@@ -90,7 +104,7 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
 export default memo(ServiceRow);
 
 const useStyles = themed(colours => StyleSheet.create({
-    row: { alignItems: 'stretch', paddingTop: 6, paddingBottom: 0 },
+    row: { alignItems: 'stretch', marginBottom: SPACE.row, paddingTop: 6, paddingBottom: 0 },
     name: { minHeight: TOUCH_TARGET, paddingTop: 4, paddingBottom: SPACE.row },
     marks: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginLeft: -4 },
     departure: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingBottom: 4, borderRadius: RADIUS.pill },

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import ServiceList from './ServiceList';
+import { SourcePills, StopNotes } from './StopStatus';
 import { useStopView } from '../../includes/live/stopView';
 import { useStop, useTables } from '../../includes/live/tables';
 import { t } from '../../includes/text';
@@ -12,8 +14,6 @@ import RoundButton from '../common/RoundButton';
 import SamplePill from '../common/SamplePill';
 import StarButton from '../common/StarButton';
 import { useRefresh } from '../common/useRefresh';
-import ServiceList from './ServiceList';
-import { SourcePills, StopNotes } from './StopStatus';
 
 /** Every bus at a stop. It is a sheet on a phone and a pane on a tablet. `service` is the key of a row to open. */
 export default function StopCard({ stopCode, service, onScreen, onClose }) {

@@ -1,15 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import StopCard from './StopCard';
 import { readStopCode } from '../../includes/rules/stopCode';
 import { t } from '../../includes/text';
 import AlertBar from '../alerts/AlertBar';
 import Message from '../common/Message';
+import { useOnScreen } from '../common/onScreen';
 import Sheet from '../common/Sheet';
-import StopCard from './StopCard';
 
 export default function StopScreen({ route: { params }, navigation }) {
-    const onScreen = useIsFocused();
+    const onScreen = useOnScreen();
     const stopCode = readStopCode(params.code);
     const close = useCallback(() => navigation.goBack(), [navigation]);
 

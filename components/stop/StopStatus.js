@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { isAwaited } from './ServiceParts';
 import { firstTimesAreShown } from '../../includes/live/firstTimes';
 import { useIsSample } from '../../includes/live/source';
 import { t } from '../../includes/text';
@@ -7,7 +8,6 @@ import { updatedText } from '../../includes/text/phrases';
 import Banner from '../common/Banner';
 import Label from '../common/Label';
 import Pill from '../common/Pill';
-import { isAwaited } from './ServiceParts';
 
 const TONES = { live: 'green', loading: 'offline', offline: 'offline', delayed: 'amber' };
 

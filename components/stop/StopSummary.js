@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import Departure, { Columns } from './Departure';
+import { isAwaited } from './ServiceParts';
 import { useStopView } from '../../includes/live/stopView';
 import { mainDestinations, soonestBuses } from '../../includes/rules/stopView';
 import { t } from '../../includes/text';
@@ -8,8 +10,6 @@ import { joinDetails, joinSpoken, spokenBus, spokenSlot, updatedText } from '../
 import { openStop } from '../app/actions';
 import FilledRow, { useRowStyles } from '../common/FilledRow';
 import Label from '../common/Label';
-import Departure, { Columns } from './Departure';
-import { isAwaited } from './ServiceParts';
 
 export function towardsText(rows) {
     const destinations = mainDestinations(rows);

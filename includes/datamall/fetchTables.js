@@ -1,6 +1,6 @@
-import { SECOND } from '../rules/time';
 import { parseRouteStops, parseServices, parseStops } from './parseTables';
 import { request, RequestFailure } from './request';
+import { SECOND } from '../rules/time';
 
 const USUAL_PAGE_SIZE = 500;
 // DataMall starts to refuse above this.

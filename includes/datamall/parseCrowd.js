@@ -1,5 +1,5 @@
-import { MINUTE } from '../rules/time';
 import { readEach, readInstant, readText } from './fields';
+import { MINUTE } from '../rules/time';
 
 const SLOT = 30 * MINUTE;
 const LEVELS = new Map([['l', 'low'], ['m', 'moderate'], ['h', 'high']]);

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
+import { useAlerts } from './alerts';
+import { useStopServices } from './stopView';
+import { useRoutes, useTables } from './tables';
 import { findAlert } from '../rules/alerts';
 import { followBus } from '../rules/followBus';
 import { traceDepartures } from '../rules/route/trace';
 import { carryBuses } from '../rules/routeLine';
-import { useAlerts } from './alerts';
-import { useStopServices } from './stopView';
-import { useRoutes, useTables } from './tables';
 
 const NONE = [];
 

@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 
-import { SECOND } from '../rules/time';
 import { isForeground, onForegroundChange } from './foreground';
+import { SECOND } from '../rules/time';
 
 let offset = 0;
 let lastTick = Date.now();

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-import { setConnection } from '../datamall/request';
-import { readConnection, storeKey } from '../device/connection';
-import { readKey } from '../rules/connection';
 import { refreshStops } from './arrivals';
 import { refreshTables } from './tableRefresh';
 import { useTables } from './tables';
+import { setConnection } from '../datamall/request';
+import { readConnection, storeKey } from '../device/connection';
+import { readKey } from '../rules/connection';
 
 /** `riderGivesKey` is true in a phone build made without a key. The key itself stays out of the screens' reach. */
 export const useConnection = create(() => ({ riderGivesKey: false, needsKey: false }));

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchCrowd } from '../datamall/fetchCrowd';
-import { DAY, MINUTE, startOfDay } from '../rules/time';
-import { readCrowd, replaceCrowd } from '../storage/crowd';
 import { now } from './clock';
 import { queryClient, repeating } from './queryClient';
 import { useSettings } from './settings';
 import { recoverTables } from './tables';
+import { fetchCrowd } from '../datamall/fetchCrowd';
+import { DAY, MINUTE, startOfDay } from '../rules/time';
+import { readCrowd, replaceCrowd } from '../storage/crowd';
 
 // The crowd paths have a small quota, so a failure waits as long as a success.
 const POLL_EVERY = 10 * MINUTE;

@@ -1,3 +1,4 @@
+import { afterPaint } from './afterPaint';
 import { SECOND } from '../rules/time';
 
 // Long enough for the first times on a slow phone, and short enough for a rider whose GPS never answers.
@@ -10,7 +11,7 @@ const shown = new Promise(resolve => {
 
 /** A screen calls this once it has drawn the answer to its first request, or has none to wait for. */
 export function firstTimesAreShown() {
-    requestAnimationFrame(() => setTimeout(release));
+    afterPaint(release);
 }
 
 /** Work that the first times do not need waits for this, to leave them the network and the processor. */

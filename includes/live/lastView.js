@@ -1,5 +1,3 @@
-import { SECOND } from '../rules/time';
-import { writeLastView } from '../storage/lastView';
 import { useAlerts } from './alerts';
 import { onBoard, peekStop, restoreBoard } from './arrivals';
 import { clockOffset, setClockOffset } from './clock';
@@ -9,6 +7,8 @@ import { useLocation } from './location';
 import { useNearby } from './nearby';
 import { changeSettings, useSettings } from './settings';
 import { indexStops, peekCalls, restoreCalls, useTables } from './tables';
+import { SECOND } from '../rules/time';
+import { writeLastView } from '../storage/lastView';
 
 // Enough to fill the first screen.
 const STOPS_WITH_TIMES = 4;

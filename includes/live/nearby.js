@@ -1,11 +1,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { chooseNearby, isFarAway } from '../rules/nearby';
 import { watchStop } from './arrivals';
 import { isLocationOff, useLocation } from './location';
 import { changeSettings, useSettings } from './settings';
 import { useTables } from './tables';
+import { chooseNearby, isFarAway } from '../rules/nearby';
 
 /**
  * `around` is `{stop, distanceM}`, nearest first, measured from `centre`. `isPlace` says that the centre is the stop

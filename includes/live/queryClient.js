@@ -1,7 +1,7 @@
 import { focusManager, QueryClient } from '@tanstack/react-query';
 
-import { MINUTE, SECOND } from '../rules/time';
 import { isForeground, onForegroundChange } from './foreground';
+import { MINUTE, SECOND } from '../rules/time';
 
 export const queryClient = new QueryClient({
     // The default network mode would pause without a word when offline, and the rider has to be told.

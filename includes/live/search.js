@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 
-import { createSearch } from '../rules/search';
-import { STATIONS } from '../rules/stations';
 import { useNearby } from './nearby';
 import { useTables } from './tables';
+import { createSearch } from '../rules/search';
+import { STATIONS } from '../rules/stations';
 
 // Indexing this many stops holds up no keystroke.
 const SLICE = 400;

@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 
+import { useStopPolls } from './arrivals';
+import { useAtNow } from './clock';
+import { useCalls, useTables } from './tables';
 import { isKeyToBlame } from '../rules/polling';
 import { listServices } from '../rules/stopServices';
 import { sourceOf, viewRow } from '../rules/stopView';
 import { isSameDay } from '../rules/time';
-import { useStopPolls } from './arrivals';
-import { useAtNow } from './clock';
-import { useCalls, useTables } from './tables';
 
 export const namesFrom = stopsByCode => stopCode => stopsByCode.get(stopCode)?.description ?? '';
 

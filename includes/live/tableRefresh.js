@@ -1,14 +1,14 @@
-import { fetchTable } from '../datamall/fetchTables';
-import { RequestFailure } from '../datamall/request';
-import { isRefreshDue, tablesAgree } from '../rules/tableChecks';
-import { MINUTE, SECOND } from '../rules/time';
-import { replaceTables } from '../storage/tables';
 import { now } from './clock';
 import { afterFirstTimes } from './firstTimes';
 import { isForeground, onForegroundChange } from './foreground';
 import { changeSettings, useSettings } from './settings';
 import { useSource } from './source';
 import { loadStoredTables, publishTables, recoverTables, useTables } from './tables';
+import { fetchTable } from '../datamall/fetchTables';
+import { RequestFailure } from '../datamall/request';
+import { isRefreshDue, tablesAgree } from '../rules/tableChecks';
+import { MINUTE, SECOND } from '../rules/time';
+import { replaceTables } from '../storage/tables';
 
 const CHECK_EVERY = 10 * SECOND;
 const LONGEST_PAUSE = 30 * MINUTE;

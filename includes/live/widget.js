@@ -1,12 +1,12 @@
-import { hasWidget, showInWidget } from '../device/widget';
-import { listServices } from '../rules/stopServices';
-import { makeSnapshot, NO_LOCATION } from '../rules/widget';
 import { onBoard, peekStop } from './arrivals';
 import { clockOffset } from './clock';
 import { isLocationOff, useLocation } from './location';
 import { useNearby } from './nearby';
 import { namesFrom } from './stopView';
 import { peekCalls, useTables } from './tables';
+import { hasWidget, showInWidget } from '../device/widget';
+import { listServices } from '../rules/stopServices';
+import { makeSnapshot, NO_LOCATION } from '../rules/widget';
 
 export { hasWidget };
 

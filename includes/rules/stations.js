@@ -1,5 +1,5 @@
-import network from '../../assets/stations.json';
 import { metresBetween } from './distance';
+import network from '../../assets/stations.json';
 
 const METRES_PER_DEGREE = 111000;
 // A station's position is its middle, and its exits reach well beyond that.

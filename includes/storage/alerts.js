@@ -1,5 +1,5 @@
-import { STATES } from '../rules/alerts/states';
 import { openRiderDatabase } from './riderDatabase';
+import { STATES } from '../rules/alerts/states';
 
 const COLUMNS = ['id', 'stopCode', 'serviceNo', 'targetArrival', 'leadMin', 'state', 'deviceToken', 'liveActivityId', 'createdAt'];
 const KEPT_WHEN_FINISHED = 20;

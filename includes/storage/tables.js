@@ -1,6 +1,6 @@
-import { groupRoutes } from '../rules/routes';
 import { runTogether } from './database';
 import { columns, openTransitDatabase, readRecords } from './transitDatabase';
+import { groupRoutes } from '../rules/routes';
 
 const COLUMNS = {
     stops: ['code', 'description', 'roadName', 'lat', 'lon'],
@@ -37,7 +37,7 @@ export async function hasStoredRoutes() {
 }
 
 export async function readRoutes(serviceNo) {
-    const fields = { ...columns(...COLUMNS.routeStops), hours: 'json(hours)' };
+    const fields = columns(...COLUMNS.routeStops.filter(name => name !== 'hours'));
 
     return groupRoutes(await readRecords(fields, 'FROM routeStops WHERE serviceNo = ?', serviceNo));
 }

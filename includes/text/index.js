@@ -6,18 +6,22 @@ import screens from './en/screens';
 import widget from './en/widget';
 
 const i18n = new I18n({ en: { ...screens, ...arrivals, alerts, widget } }, { enableFallback: true });
-// A large stop asks for the same few words hundreds of times.
-const plainTexts = new Map();
+// A large stop asks for the same few phrases hundreds of times.
+const known = new Map();
+const MOST_KNOWN = 2000;
 
 /** Chooses the language by its code. One that has no translation falls back to English. */
 export function setLanguage(languageCode) {
     i18n.locale = languageCode;
-    plainTexts.clear();
+    known.clear();
 }
 
 export function t(key, values) {
-    if (values) return i18n.t(key, values);
-    if (!plainTexts.has(key)) plainTexts.set(key, i18n.t(key));
+    const id = values ? key + JSON.stringify(values) : key;
+    if (!known.has(id)) {
+        if (known.size >= MOST_KNOWN) known.clear();
+        known.set(id, i18n.t(key, values));
+    }
 
-    return plainTexts.get(key);
+    return known.get(id);
 }

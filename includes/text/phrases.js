@@ -1,5 +1,5 @@
-import { calendarDate, clockTime, dayOfWeek } from '../rules/time';
 import { t } from '.';
+import { calendarDate, clockTime, dayOfWeek } from '../rules/time';
 
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 export const joinSpoken = (...parts) => parts.filter(Boolean).join(', ');

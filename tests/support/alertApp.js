@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { MINUTE, SECOND } from '../../includes/rules/time';
 import { catchUp, centre, endApp, resetCentre, setForeground } from './fakeNotificationCentre';
 import { disk, wipeDisk } from './fakeSqlite';
+import { MINUTE, SECOND } from '../../includes/rules/time';
 
 // The app's alerts with its real polling and storage, on Jest's clock. DataMall, the tables and the OS are stand-ins.
 

@@ -1,7 +1,7 @@
+import { ask, folderOf, forThisTest } from './support';
 import { startForwarder } from '../../tools/forwarder';
 import { startDataSource } from '../../tools/stand-in/dataSource';
 import { listen } from '../../tools/stand-in/http';
-import { ask, folderOf, forThisTest } from './support';
 
 const KEY = 'made/up+key==';
 const DATE = 'Fri, 21 Aug 2026 04:00:00 GMT';

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import fc from 'fast-check';
 
+import { CITY_HALL, NOON, standInAtNoon } from './support';
 import { parseArrivals } from '../../includes/datamall/parseArrivals';
 import { parseCrowdForecast, parseLiveCrowd } from '../../includes/datamall/parseCrowd';
 import { currentLevel, forecastAhead } from '../../includes/rules/crowd';
@@ -13,7 +14,6 @@ import { loadNetwork } from '../../tools/stand-in/network';
 import { SAMPLE_NETWORK } from '../../tools/stand-in/sampleNetwork';
 import { simulatedServices } from '../../tools/stand-in/simulation';
 import { recordedTest } from '../support/recorded';
-import { CITY_HALL, NOON, standInAtNoon } from './support';
 
 const sample = loadNetwork(SAMPLE_NETWORK);
 const { BusStops, BusServices, BusRoutes } = SAMPLE_NETWORK;

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { ask, CITY_HALL, folderOf, NOON, standInAtNoon } from './support';
 import { metresBetween } from '../../includes/rules/distance';
 import { MINUTE } from '../../includes/rules/time';
 import { isFromThisMachine } from '../../tools/stand-in/http';
 import { SAMPLE_NETWORK } from '../../tools/stand-in/sampleNetwork';
-import { ask, CITY_HALL, folderOf, NOON, standInAtNoon } from './support';
 
 const ARRIVALS = `/v3/BusArrival?BusStopCode=${CITY_HALL}`;
 const numbersOf = services => services.map(service => service.serviceNo);

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { bus, RECEIVED, row, ROWS, snapshotOf } from './sample';
 import { timelineEntries } from '../../includes/device/widget/timeline';
 import { stillToCome } from '../../includes/rules/departures';
 import { DAY, HOUR, MINUTE, minutesUntil, SECOND } from '../../includes/rules/time';
 import { NO_LOCATION } from '../../includes/rules/widget';
-import { bus, RECEIVED, row, ROWS, snapshotOf } from './sample';
 
 // WidgetKit shows the last entry whose date has come.
 const dueAt = (entries, phoneTime) => entries.findLast(entry => entry.date <= phoneTime);

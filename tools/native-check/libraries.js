@@ -5,8 +5,8 @@ import path from 'node:path';
 
 import { XML } from 'expo/config-plugins';
 
-import { ALLOWED, android, BADGES, BLOCKED } from '../../plugins/permissions';
 import { namesOf } from './android';
+import { ALLOWED, android, BADGES, BLOCKED } from '../../plugins/permissions';
 
 // Gradle fetches these, so their manifests are not in node_modules. By Maven group, what each one merges in.
 const MAVEN_PERMISSIONS = {

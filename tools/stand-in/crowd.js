@@ -1,7 +1,7 @@
-import { STATIONS } from '../../includes/rules/stations';
-import { HOUR, MINUTE, startOfDay } from '../../includes/rules/time';
 import { randomFor } from './network';
 import { writeInstant } from './wire';
+import { STATIONS } from '../../includes/rules/stations';
+import { HOUR, MINUTE, startOfDay } from '../../includes/rules/time';
 
 const READING = 10 * MINUTE;
 const SLOT = 30 * MINUTE;

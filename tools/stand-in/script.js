@@ -1,6 +1,6 @@
-import { MINUTE } from '../../includes/rules/time';
 import { positionAfter } from './network';
 import { writeService } from './wire';
+import { MINUTE } from '../../includes/rules/time';
 
 const DEGREES_PER_MINUTE = 0.003;
 

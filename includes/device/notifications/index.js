@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { t } from '../../text';
 import { ALERT_CHANNEL, COUNTDOWN_CHANNEL } from './channels';
+import { t } from '../../text';
 
 // A message is `{ id, stopCode, title, body }`. Times here are on the phone's own clock.
 

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
+import { AndroidWidget } from './AndroidWidget';
+import { describeWidget } from './content';
 import { clockTime } from '../../rules/time';
 import { widgetAt } from '../../rules/widget';
 import { PALETTES } from '../../theme/palette';
-import { AndroidWidget } from './AndroidWidget';
-import { describeWidget } from './content';
 
 const SNAPSHOT_KEY = 'widgetSnapshot';
 // By the names that app.config.js gives the two widgets.

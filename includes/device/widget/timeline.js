@@ -1,6 +1,6 @@
+import { describeWidget } from './content';
 import { widgetTimeline } from '../../rules/widget';
 import { t } from '../../text';
-import { describeWidget } from './content';
 
 const minutesOf = bus => (bus.minutes > 0 ? t('widget.minutes', { count: bus.minutes }) : t('arriving'));
 

@@ -1,8 +1,8 @@
+import { deliver, HANDS_OFF } from './delivery';
 import {
     afterAbsence, afterCancel, afterDelivery, afterListing, afterRestart, isDue, isFinished, nextChange, settle
 } from '../../rules/alerts/states';
 import { MINUTE, SECOND } from '../../rules/time';
-import { deliver, HANDS_OFF } from './delivery';
 
 const RETRY = 30 * SECOND;
 

@@ -1,8 +1,8 @@
+import { createAlertService } from './alertService';
 import { LEADS, MOST_ALERTS } from '../../rules/alerts';
 import { findAgain, isSameBus, sightingOf } from '../../rules/alerts/sighting';
 import { afterNewLead, isDue, LINGER, minutesLeft, newAlert } from '../../rules/alerts/states';
 import { MINUTE, minutesUntil } from '../../rules/time';
-import { createAlertService } from './alertService';
 
 // Longer than Alert setup and the permission prompt are likely to stay open.
 const BOARDS_KEPT_FOR = 5 * MINUTE;
