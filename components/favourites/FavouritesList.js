@@ -69,6 +69,7 @@ export default function FavouritesList({ list, editing }) {
                     rowGap={SPACE.row}
                     scrollableRef={scroller}
                     activeItemScale={1.02}
+                    activeItemShadowOpacity={0}
                     itemEntering={null}
                     itemExiting={null}
                     overDrag='vertical'

@@ -33,13 +33,15 @@ export default function SwipeToDelete({ onDelete, children }) {
                     <Icon name='delete' tone='red' />
                     <Icon name='delete' tone='red' />
                 </View>
-                <Animated.View style={sliding}>{children(() => shift.get() !== 0)}</Animated.View>
+                <Animated.View style={[styles.front, sliding]}>{children(() => shift.get() !== 0)}</Animated.View>
             </View>
         </GestureDetector>
     );
 }
 
 const useStyles = themed(colours => StyleSheet.create({
+    // A pressed row is see-through, and must not show what lies behind it.
+    front: { borderRadius: RADIUS.row, backgroundColor: colours.background },
     behind: {
         position: 'absolute',
         inset: 1,

@@ -31,15 +31,18 @@ const Place = memo(function Place({ place, x, y, named }) {
 export default function PlainMap({ view, size, places, rider, heading, onMove }) {
     const styles = useStyles();
     const [drag] = useState(() => new Animated.ValueXY());
+    const [dragging, setDragging] = useState(false);
     const count = useGradual(places.length, MARKERS_AT_A_TIME);
 
     const { panHandlers } = useMemo(() => PanResponder.create({
         onMoveShouldSetPanResponderCapture: (event, { dx, dy }) => Math.hypot(dx, dy) > SLOP,
         onPanResponderTerminationRequest: () => false,
+        onPanResponderGrant: () => setDragging(true),
         onPanResponderMove: (event, { dx, dy }) => drag.setValue({ x: dx, y: dy }),
         onPanResponderRelease(event, { dx, dy }) {
             onMove(dragged(view, dx, dy));
             drag.setValue({ x: 0, y: 0 });
+            setDragging(false);
         }
     }), [drag, view, onMove]);
 
@@ -57,6 +60,8 @@ export default function PlainMap({ view, size, places, rider, heading, onMove })
                     </View>
                 )}
             </Animated.View>
+            {/* A marker moves with the pointer, and a browser would take letting go of it for a click. */}
+            {dragging && <View style={styles.cover} />}
             <View style={styles.zoom}>
                 <RoundButton icon='plus' label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
                 <RoundButton icon='minus' label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
@@ -72,5 +77,6 @@ const useStyles = themed(colours => StyleSheet.create({
     mark: { zIndex: 1 },
     name: { position: 'absolute', top: 36, width: 130, maxWidth: 130, textAlign: 'center', pointerEvents: 'none' },
     rider: { zIndex: 2, pointerEvents: 'none' },
+    cover: { position: 'absolute', inset: 0 },
     zoom: { position: 'absolute', right: SPACE.block, bottom: SPACE.block, gap: SPACE.row }
 }));

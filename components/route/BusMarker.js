@@ -16,7 +16,7 @@ const TRAVEL = 24;
 const GLIDE = 900;
 
 /** A bus on the hop before its next stop. `place` is 0 for the first of the row's buses. */
-export default function BusMarker({ bus: { nextIndex, fraction, stopsAway }, slot, place, chosen, live, ref }) {
+export default function BusMarker({ bus: { nextIndex, fraction, stopsAway }, serviceNo, slot, place, chosen, live, ref }) {
     const styles = useStyles();
     const moving = useMotion();
     const along = nextIndex + fraction;
@@ -33,7 +33,7 @@ export default function BusMarker({ bus: { nextIndex, fraction, stopsAway }, slo
         extrapolate: 'clamp'
     });
     const away = t('stopsAway', { count: stopsAway });
-    const name = t('route.bus', { place: t('route.places')[place] });
+    const name = t('route.bus', { place: t('route.places')[place], serviceNo });
 
     return (
         <View

@@ -17,7 +17,7 @@ const LINES_ON_SCREEN = 12;
 
 /** The line of stops for one `trace`: the approach with its `buses`, the rider's stop, and every stop after it. */
 export default function RouteLine({ trace, buses, live, reveal: { busRef, stopRef, hold, letGo } }) {
-    const { route: { stops }, stopIndex, endIndex, laterTimes } = trace;
+    const { route: { serviceNo, stops }, stopIndex, endIndex, laterTimes } = trace;
     const [unfolded, setUnfolded] = useState(false);
     const approach = approachLine(trace, buses, unfolded);
     const later = stops.slice(stopIndex + 1, endIndex + 1);
@@ -36,7 +36,18 @@ export default function RouteLine({ trace, buses, live, reveal: { busRef, stopRe
         if (marker) {
             const chosen = marker.trace === trace;
 
-            return <BusMarker key={marker.id} ref={chosen ? busRef : null} bus={marker.trace.bus} slot={marker.slot} place={marker.place} chosen={chosen} live={live} />;
+            return (
+                <BusMarker
+                    key={marker.id}
+                    ref={chosen ? busRef : null}
+                    bus={marker.trace.bus}
+                    serviceNo={serviceNo}
+                    slot={marker.slot}
+                    place={marker.place}
+                    chosen={chosen}
+                    live={live}
+                />
+            );
         }
         if (fold) {
             return (

@@ -24,19 +24,22 @@ function StopSummary({ stop, detail, onScreen, ...props }) {
     const buses = soonestBuses(rows);
     const live = source === 'live';
     const where = joinDetails(detail, stop.code);
-    const footer = joinDetails(updated && updatedText(updated), towardsText(rows));
+    const about = joinDetails(updated && updatedText(updated), towardsText(rows));
     const note = buses.length === 0 && !isAwaited(source) && t(noBuses ? 'noBuses' : 'noEstimate');
 
     return (
         <FilledRow
             greyed={!live && source !== 'loading'}
-            aria-label={joinSpoken(stop.description, where, footer, note, ...buses.flatMap(bus => [spokenBus(bus), spokenSlot(bus)]))}
+            aria-label={joinSpoken(stop.description, where, about, note, ...buses.flatMap(bus => [spokenBus(bus), spokenSlot(bus)]))}
             onPress={() => openStop(stop.code)}
             {...props}
         >
-            <View style={rowStyles.name}>
-                <Label kind='section'>{stop.description}</Label>
+            <View style={styles.heading}>
+                <Label kind='section' style={styles.title}>{stop.description}</Label>
                 <Label kind='small' tone='muted'>{where}</Label>
+            </View>
+            <View style={rowStyles.name}>
+                <Label kind='small' tone='muted' numberOfLines={4}>{about}</Label>
             </View>
             {note ? <Label tone='muted' style={styles.note}>{note}</Label> : (
                 <Columns slots={buses}>
@@ -48,7 +51,6 @@ function StopSummary({ stop, detail, onScreen, ...props }) {
                     )}
                 </Columns>
             )}
-            <Label kind='small' tone='muted' numberOfLines={1} style={styles.footer}>{footer}</Label>
         </FilledRow>
     );
 }
@@ -57,6 +59,16 @@ export default memo(StopSummary);
 
 const styles = StyleSheet.create({
     service: { textAlign: 'center' },
-    footer: { width: '100%', minHeight: 18, paddingTop: 4, paddingRight: 6 },
+    heading: {
+        width: '100%',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: 8,
+        paddingRight: 8,
+        paddingBottom: 2
+    },
+    title: { flexShrink: 1 },
     note: { flexGrow: 1, flexShrink: 1, flexBasis: 210, textAlign: 'center' }
 });

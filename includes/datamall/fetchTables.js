@@ -3,8 +3,8 @@ import { request, RequestFailure } from './request';
 import { SECOND } from '../rules/time';
 
 const USUAL_PAGE_SIZE = 500;
-// DataMall starts to refuse above this.
-const PAGES_AT_ONCE = 6;
+// Android opens five connections to a host and a browser six, and one must stay free for arrivals.
+const PAGES_AT_ONCE = 4;
 const PAGE_TIMEOUT = 20 * SECOND;
 const RETRY_PAUSES = [300, 1500];
 // Today's tables take 11, 2 and 54 pages. Each row limit is about twenty times today's count.

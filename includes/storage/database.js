@@ -1,6 +1,8 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-let lastOpening = Promise.resolve();
+import { filesFree } from './filesFree';
+
+let lastOpening = null;
 
 /** Runs statements all or not at all. One call holds the connection throughout, so no other write can join them. */
 export async function runTogether(database, statements) {
@@ -14,6 +16,8 @@ export async function runTogether(database, statements) {
 }
 
 async function migrate(database, migrations) {
+    // Each page is a call to the file system, which is slow in a browser. The size applies only to a new file.
+    await database.execAsync('PRAGMA page_size = 16384; PRAGMA temp_store = MEMORY');
     const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
     if (version > migrations.length) throw new Error('Stored by a newer release');
 
@@ -25,7 +29,7 @@ async function migrate(database, migrations) {
 /** Opens a database and brings it up to date. `migrations[n]` takes version n to n + 1; a released one never changes. */
 export function openDatabase(name, migrations) {
     // One at a time: in a browser, a second open fails while the first is still starting SQLite.
-    const opening = lastOpening.then(async () => {
+    const opening = (lastOpening ?? filesFree()).then(async () => {
         const database = await openDatabaseAsync(name);
         try {
             await migrate(database, migrations);

@@ -10,10 +10,10 @@ const COLUMNS = {
 // Small enough that preparing one batch holds up no frame.
 const BATCH = 1000;
 
-/** Replaces all three tables at once. The rows wait in `staged` until all are on disk, so a kill leaves the old ones whole. */
+/** Replaces all three tables at once. The rows wait in `staged` for one transaction, so a kill leaves the old ones whole. */
 export async function replaceTables(tables) {
     const database = await openTransitDatabase();
-    await database.execAsync('DELETE FROM staged');
+    await database.execAsync('CREATE TEMP TABLE IF NOT EXISTS staged (name TEXT, rows TEXT); DELETE FROM staged');
 
     for (const [name, fields] of Object.entries(COLUMNS)) {
         for (let from = 0; from < tables[name].length; from += BATCH) {

@@ -11,7 +11,6 @@ const MIGRATIONS = [
         PRIMARY KEY (serviceNo, direction, stopSequence)
     ) WITHOUT ROWID;
     CREATE INDEX routeStopsByStop ON routeStops (stopCode);
-    CREATE TABLE staged (name TEXT, rows TEXT);
     CREATE TABLE crowdReadings (
         line TEXT, kind TEXT, stationCode TEXT, start INTEGER, "end" INTEGER, level TEXT, fetchedAt INTEGER, source TEXT
     )`

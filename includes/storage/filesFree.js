@@ -1,0 +1,2 @@
+/** On a phone nothing else can hold the database's files. */
+export const filesFree = async () => {};

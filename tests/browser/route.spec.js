@@ -1,0 +1,86 @@
+import { expect, service, STOP, test } from './app';
+
+const line = app => app.card.locator('[data-testid=route-stop], [data-testid=bus-marker]');
+// Halfway from Clarke Quay Stn to Lighter Pl, the two stops before City Hall on service 10.
+const between = (standIn, ...codes) => fetch(`${standIn.url}/BusStops`).then(reply => reply.json()).then(({ value }) => {
+    const [a, b] = codes.map(code => value.find(stop => stop.BusStopCode === code));
+
+    return { lat: (a.Latitude + b.Latitude) / 2, lon: (a.Longitude + b.Longitude) / 2 };
+});
+
+test('Check 10: a tap opens the route in the card, with the bus just before its next stop', async ({ app, standIn }) => {
+    app.script(service('10', { minutes: 2, load: 'SDA', ...await between(standIn, '06711', '06721') }));
+    await app.open(`/stop/${STOP}`);
+    await app.row('10', app.card).click();
+
+    await expect(line(app)).toHaveText([
+        /^Clarke Quay Stn/, /2 stops away.*Standing/, /^Lighter Pl/, /^City Hall Stn.*This stop/,
+        /^Opp Rochor Stn.*~\d+ min/, /^Opp Little India Stn/, /^Opp Newton Stn/, /^Opp Novena Stn/, /^Balestier Ter.*~\d+ min/
+    ]);
+    await expect(app.card.getByTestId('bus-marker')).toBeInViewport();
+    await expect(app.card.getByText('This stop')).toBeInViewport();
+    await expect(app.card.getByText('First bus 05:48 · Last bus 00:03')).toBeVisible();
+
+    await app.card.getByTestId('route-stop').filter({ hasText: 'Opp Newton Stn' }).click();
+    await expect(app.card.getByRole('heading')).toHaveText('Opp Newton Stn');
+});
+
+test('a tap on Nearby opens that bus’s route in view, however far down its row is', async ({ app }) => {
+    await app.open();
+    await app.tablesStored();
+    await app.row('901M').click();
+
+    await expect(app.card.getByTestId('service-row')).toHaveCount(13);
+    await expect(app.card.getByText('This stop', { exact: true })).toBeInViewport();
+});
+
+test('the chosen bus stays chosen when the one ahead of it leaves', async ({ app }) => {
+    app.script(service('10', 0, 9, 16));
+    await app.open(`/stop/${STOP}`);
+    await app.row('10', app.card).getByTestId('departure').nth(1).click();
+    await expect(app.card.getByText(/estimates for the 2nd bus/)).toBeVisible();
+
+    app.script(service('10', 9, 16, 25));
+    await app.refresh(app.card);
+    await expect(app.card.getByText(/estimates for the 1st bus/)).toBeVisible();
+});
+
+test('A2: on a loop each departure names its visit, and opens the stops after that visit', async ({ app }) => {
+    app.script(service('225G', { minutes: 2, visit: 2 }, { minutes: 6, visit: 1 }));
+    await app.open(`/stop/${STOP}`);
+    const departures = app.row('225G', app.card).getByTestId('departure');
+    const firstAfter = app.card.getByTestId('route-stop').filter({ hasText: '~' }).first();
+
+    await expect(departures).toHaveText([/2nd visit/, /1st visit/, '–']);
+    await departures.nth(0).click();
+    await expect(firstAfter).toContainText('Opp Esplanade Stn');
+    await departures.nth(1).click();
+    await expect(firstAfter).toContainText('Opp Seah St Shophouses');
+});
+
+test('R4, A5: a bus off its route, or with no position, has a reason and no marker', async ({ app }) => {
+    app.script(service('10', { minutes: 4, lat: 1.44, lon: 103.7 }, { minutes: 15, monitored: false }));
+    await app.open(`/stop/${STOP}`);
+    const departures = app.row('10', app.card).getByTestId('departure');
+
+    await departures.nth(0).click();
+    await expect(app.card.getByText(/not on its usual road/)).toBeVisible();
+    await departures.nth(1).click();
+    await expect(app.card.getByText(/no live position yet/)).toBeVisible();
+    await expect(app.card.getByTestId('bus-marker')).toHaveCount(0);
+});
+
+test('while the route table is loading the view says so, and then fills in', async ({ app, page }) => {
+    let release;
+    const held = new Promise(resolve => {
+        release = resolve;
+    });
+    await page.route('**/BusRoutes*', route => held.then(() => route.continue()));
+    await app.open(`/stop/${STOP}`);
+    await app.row('10', app.card).click();
+
+    await expect(app.card.getByText('Loading the route…')).toBeVisible();
+    await expect(app.card.getByRole('progressbar')).toBeVisible();
+    release();
+    await expect(app.card.getByText('This stop', { exact: true })).toBeVisible();
+});
