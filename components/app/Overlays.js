@@ -17,7 +17,7 @@ export default function Overlays() {
     const toast = useNotices(notices => notices.toast);
 
     useEffect(() => {
-        // A phone has all the code already.
+        // On a phone there is nothing to download, so the icons need not wait.
         if (Platform.OS === 'web') afterFirstTimes().then(loadDeferred);
         else loadDeferred();
     }, []);

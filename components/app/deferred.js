@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { fetchParts } from './fetchParts';
 import { warmUp } from './warmUp';
 import { afterFirstTimes } from '../../includes/live/firstTimes';
 import { t } from '../../includes/text';
@@ -13,7 +14,7 @@ export async function loadDeferred() {
     useParts.setState({ failed: false });
 
     try {
-        const { PARTS, WARM_UP } = await import('./deferredParts');
+        const { PARTS, WARM_UP } = await fetchParts();
         if (!useParts.getState().parts) afterFirstTimes().then(() => warmUp(WARM_UP));
         useParts.setState({ parts: PARTS });
     } catch {

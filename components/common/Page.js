@@ -39,7 +39,6 @@ export function PageScroll({ children }) {
     return (
         <ScrollView
             tabIndex={0}
-            automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={[styles.body, { paddingBottom: SPACE.card + bottom }]}
         >

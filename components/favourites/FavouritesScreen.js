@@ -10,7 +10,7 @@ import { SPACE } from '../../includes/theme';
 import MainButton from '../common/MainButton';
 import Message from '../common/Message';
 import Page from '../common/Page';
-import { useGradual } from '../common/useGradual';
+import { useAfterFirstFrame } from '../common/useAfterFirstFrame';
 import { StorageBanner } from '../nearby/NearbyNotices';
 import BesideStopCard from '../stop/BesideStopCard';
 
@@ -30,7 +30,7 @@ function StillList({ list }) {
 export default function FavouritesScreen() {
     const list = useFavourites(favourites => favourites.list);
     const [editing, setEditing] = useState(false);
-    const sortable = useGradual(1, 0, 1) > 0;
+    const sortable = useAfterFirstFrame();
     const edit = list.length > 0 && (
         <MainButton quiet label={t(editing ? 'favourites.done' : 'favourites.edit')} onPress={() => setEditing(!editing)} />
     );

@@ -39,7 +39,7 @@ export default function MapScreen() {
             title={t('tabs.Map')}
             actions={<RoundButton icon='crosshairs-gps' label={t('map.locate')} onPress={() => setMoved(null)} />}
         >
-            <View style={styles.map} onLayout={onLayout}>
+            <View testID='map' style={styles.map} onLayout={onLayout}>
                 {size && <MapGround view={view} size={size} places={places} rider={fix} heading={heading} onMove={setMoved} />}
                 {view.zoom < MARKERS_FROM_ZOOM && <View style={styles.hint}><Pill tone='accent' label={t('map.tooFar')} /></View>}
             </View>

@@ -13,7 +13,7 @@ import { openSearch } from '../app/actions';
 import Banner from '../common/Banner';
 import Label from '../common/Label';
 import { useOnScreen } from '../common/onScreen';
-import { useGradual } from '../common/useGradual';
+import { useAfterFirstFrame } from '../common/useAfterFirstFrame';
 import { useViewable } from '../common/useViewable';
 import StationSummary from '../station/StationSummary';
 import StopSummary from '../stop/StopSummary';
@@ -55,7 +55,7 @@ export default function NearbyList({ refreshing, onRefresh }) {
     const nearby = useNearby();
     const items = useMemo(() => (nearby.around.length > 0 ? listItems(nearby) : []), [nearby]);
     // The nearest stop has the first frame to itself.
-    const count = useGradual(items.length, items.findIndex(item => item.type === 'nearest') + 1, Infinity);
+    const count = useAfterFirstFrame() ? items.length : items.findIndex(item => item.type === 'nearest') + 1;
     const drawn = useMemo(() => items.slice(0, count), [items, count]);
     const focused = useOnScreen();
     const [viewable, onViewableItemsChanged] = useViewable();

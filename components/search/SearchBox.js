@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { t } from '../../includes/text';
@@ -15,8 +15,7 @@ export default function SearchBox({ autoFocus = false, above, children }) {
     const colours = useColours();
     const [text, setText] = useState('');
     const [used, setUsed] = useState(autoFocus);
-    // The letter shows at once, and the results follow.
-    const query = useDeferredValue(text.trim());
+    const query = text.trim();
 
     return (
         <>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { choosePlace, useNearby, useNeedsPlace } from '../../includes/live/nearby';
@@ -76,7 +76,7 @@ function SearchResults({ query, onClear }) {
                 drawDistance={60}
                 maintainVisibleContentPosition={STAY_AT_TOP}
                 keyboardShouldPersistTaps='handled'
-                automaticallyAdjustKeyboardInsets
+                onScrollBeginDrag={Keyboard.dismiss}
                 ListEmptyComponent={hasStops ? <Message body={t('search.nothing')} /> : <StopsAwaited />}
                 contentContainerStyle={{ paddingBottom: bottom }}
             />

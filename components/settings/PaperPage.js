@@ -1,4 +1,5 @@
 import { useContext, useMemo } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
 
 import { SchemeContext } from '../../includes/theme';
@@ -12,7 +13,13 @@ export default function PaperPage({ children, ...props }) {
 
     return (
         <ThemeProvider theme={theme}>
-            <Page {...props}><PageScroll>{children}</PageScroll></Page>
+            <KeyboardAvoidingView behavior='padding' style={styles.fill}>
+                <Page {...props}><PageScroll>{children}</PageScroll></Page>
+            </KeyboardAvoidingView>
         </ThemeProvider>
     );
 }
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 }
+});

@@ -12,7 +12,7 @@ export function distanceText(metres) {
 
 export const updatedText = ({ at, today }) => t('updated', { time: joinSpoken(clockTime(at), !today && calendarDate(at)) });
 
-export const firstBusText = ({ at, today }) =>
+const firstBusText = ({ at, today }) =>
     t('firstBus', { time: today ? clockTime(at) : `${t('weekdays')[dayOfWeek(at)]} ${clockTime(at)}` });
 
 export const visitText = visit => t(`visit.${[1, 2, 3].includes(visit) ? visit : 'later'}`, { visit });

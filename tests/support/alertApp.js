@@ -8,7 +8,6 @@ import { MINUTE, SECOND } from '../../includes/rules/time';
 
 export const START = Date.parse('2026-08-24T08:00:00+08:00');
 export const STOP = '83139';
-export const POLL = 30 * SECOND;
 
 const STOPS = [[STOP, 'Opp Eunos Stn'], ['16009', 'Kent Ridge Ter']].map(([code, description]) => [code, { code, description }]);
 

@@ -1,0 +1,2 @@
+// A phone has all the code already.
+export const fetchParts = async () => require('./deferredParts');

@@ -1,0 +1,11 @@
+// Finds unused files, exports and packages.
+module.exports = {
+    entry: [
+        '**/*.{ios,android,web}.js',
+        'plugins/*.js',
+        'targets/widget/expo-target.config.js',
+        'tests/**/*.{test,spec}.js'
+    ],
+    // The icon package loads its font through it, without declaring it.
+    ignoreDependencies: ['expo-font']
+};
