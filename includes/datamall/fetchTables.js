@@ -20,7 +20,11 @@ async function fetchPage(table, skip, attempt = 0) {
         const { body, source } = await request(table.path, { $skip: skip }, PAGE_TIMEOUT);
         if (!Array.isArray(body?.value)) throw new RequestFailure('delayed');
 
-        return { size: body.value.length, records: table.parse(body.value), source, firstRow: JSON.stringify(body.value[0]) };
+        // A bad row is left out, but a page of them would cut a piece out of the table.
+        const records = table.parse(body.value);
+        if (records.length < Math.floor(body.value.length / 2)) throw new RequestFailure('delayed');
+
+        return { size: body.value.length, records, source, firstRow: JSON.stringify(body.value[0]) };
     } catch (error) {
         // Parallel paging meets an occasional 500.
         if (error.kind !== 'delayed' || attempt === RETRY_PAUSES.length) throw error;
@@ -60,6 +64,9 @@ export async function fetchTable(name, onProgress) {
 
         const mayBeLast = page.size === 0 || (skip > 0 && page.size < pageSize);
         if (mayBeLast && (await pageAt(skip + pageSize)).size === 0) {
+            // A download that stops early ends on a full page. Where a table really does, only one row is left at skip − 1.
+            if (page.size === 0 && skip > 0 && (await pageAt(skip - 1)).size > 1) break;
+
             return { records: pages.flatMap(({ records }) => records), source: pages[0].source };
         }
         // An empty page with rows after it is a hole.

@@ -37,5 +37,9 @@ export function parseService(entry) {
 
 /** The services of a BusArrival reply, or null if the body is not such a reply. */
 export function parseArrivals(body) {
-    return Array.isArray(body?.Services) ? readEach(body.Services, parseService) : null;
+    if (!Array.isArray(body?.Services)) return null;
+    const services = readEach(body.Services, parseService);
+
+    // A list of which nothing can be read does not say that there are no buses.
+    return services.length === 0 && body.Services.length > 0 ? null : services;
 }

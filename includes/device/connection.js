@@ -1,19 +1,19 @@
 import Constants from 'expo-constants';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 
-import { DATAMALL_URL, readBaseUrl } from '../rules/connection';
+import { DATAMALL_URL, readBaseUrl, readKey } from '../rules/connection';
 
 const STORED_KEY = 'datamallKey';
 
 /** Where requests go: `{baseUrl, key, riderGivesKey}`. A key is sent to DataMall and nowhere else. */
 export async function readConnection() {
-    const builtInKey = process.env.EXPO_PUBLIC_DATAMALL_KEY?.trim();
+    const builtInKey = readKey(process.env.EXPO_PUBLIC_DATAMALL_KEY ?? '');
     if (builtInKey) return { baseUrl: DATAMALL_URL, key: builtInKey, riderGivesKey: false };
 
     const address = process.env.EXPO_PUBLIC_DATAMALL_URL;
     if (address) {
         // To a phone, localhost is the phone. The stand-in runs beside the development server.
-        const host = Constants.expoConfig?.hostUri?.replace(/:\d+.*$/, '') ?? 'localhost';
+        const host = Constants.expoConfig?.hostUri?.replace(/(:\d+)?([/?].*)?$/, '') ?? 'localhost';
 
         return { baseUrl: readBaseUrl(address).replace('//localhost', `//${host}`), key: null, riderGivesKey: false };
     }

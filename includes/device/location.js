@@ -26,13 +26,22 @@ function stopperOf(starting) {
 
 /** Reports the last known position, so that nothing waits for GPS, and then each new one. Returns how to stop. */
 export function watchFixes(onFix) {
-    getLastKnownPositionAsync().then(position => position && onFix(toFix(position)), () => {});
+    // A position can still be on its way when the watch ends, as when the permission has just been withdrawn.
+    let watching = true;
+    const report = position => watching && position && onFix(toFix(position));
 
-    return stopperOf(watchPositionAsync(
+    getLastKnownPositionAsync().then(report, () => {});
+    const stop = stopperOf(watchPositionAsync(
         // Android's dialog would otherwise come back each time the watch is renewed.
         { accuracy: Accuracy.High, distanceInterval: 10, timeInterval: 3000, mayShowUserSettingsDialog: false },
-        position => onFix(toFix(position))
+        report
     ));
+
+    return () => {
+        watching = false;
+
+        return stop();
+    };
 }
 
 /** Reports degrees clockwise from north. True north is −1 until there is a fix; in Singapore the two hardly differ. */

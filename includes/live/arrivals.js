@@ -8,7 +8,7 @@ import { t } from '../text';
 import { clockOffset, now, setClockOffset } from './clock';
 import { isForeground } from './foreground';
 import { showToast } from './notices';
-import { queryClient, repeating } from './queryClient';
+import { queryClient, repeating, whenInView } from './queryClient';
 import { useSource } from './source';
 
 // A stop's one cache entry: its last good reply, and how the polls since have gone.
@@ -30,6 +30,9 @@ async function fetchBoard(stopCode) {
 }
 
 async function poll(stopCode) {
+    // A stop's first request does not wait for focus, and a download or an alert can start one in the background.
+    if (!isForeground()) await whenInView();
+
     try {
         return { ...NOTHING_YET, board: await fetchBoard(stopCode) };
     } catch ({ kind = 'delayed' }) {

@@ -23,10 +23,12 @@ const FRESH_FOR = {
 };
 
 async function loadLine(kind, line) {
-    const stored = await readCrowd(kind, line).catch(() => NOTHING_YET);
+    const onDisk = await readCrowd(kind, line).catch(() => NOTHING_YET);
+    // The stand-in's levels must never stand in for real ones, even while DataMall fails.
+    const stored = onDisk.source === useSettings.getState().staticDataVersion ? onDisk : NOTHING_YET;
     const age = now() - stored.fetchedAt;
     const left = FRESH_FOR[kind](stored) - age;
-    if (age >= 0 && left > 0 && stored.source === useSettings.getState().staticDataVersion) return { ...stored, wait: left };
+    if (age >= 0 && left > 0) return { ...stored, wait: left };
 
     try {
         const fetched = { ...await fetchCrowd(kind, line), fetchedAt: now() };

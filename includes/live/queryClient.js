@@ -15,6 +15,15 @@ export function startQueries() {
     queryClient.mount();
 }
 
+/** Resolves when the app next comes into view. */
+export const whenInView = () => new Promise(resolve => {
+    const stop = focusManager.subscribe(inView => {
+        if (!inView) return;
+        stop();
+        resolve();
+    });
+});
+
 /** Query options to fetch again `waitOf(data)` after the last fetch, however late a reader joins, and only in the foreground. */
 export function repeating(waitOf) {
     const wait = ({ state }) => (state.data ? waitOf(state.data) : 0);

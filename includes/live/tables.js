@@ -30,14 +30,22 @@ export function publishTables(stops, hasRoutes) {
     queryClient.invalidateQueries({ queryKey: FROM_TABLES });
 }
 
-/** Damaged tables are thrown away and fall due for download. The rider's own data is in another file. */
-export async function recoverTables(error) {
-    if (!['corrupt', 'newer'].includes(storageFault(error))) return reportStorageError(error);
+let resetting = null;
 
+async function resetTables() {
     showToast(t('storage.tablesReset'));
     useTables.setState({ hasRoutes: false });
     await discardTransitDatabase().catch(reportStorageError);
     await changeSettings({ lastRefreshAt: null });
+    resetting = null;
+}
+
+/** Damaged tables are thrown away and fall due for download. The rider's own data is in another file. */
+export async function recoverTables(error) {
+    // Every reader meets the same damage at once, and the file can be deleted only once.
+    if (['corrupt', 'newer'].includes(storageFault(error))) resetting ??= resetTables();
+
+    return resetting ?? reportStorageError(error);
 }
 
 export async function loadStoredTables() {

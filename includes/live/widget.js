@@ -44,8 +44,10 @@ export function startWidget() {
         if (!snapshot || version === written) return;
 
         written = version;
-        // The widget says how old its times are, and the next poll tries again.
-        showInWidget(snapshot).catch(() => {});
+        // The widget says how old its times are, and the next change of any kind tries again.
+        showInWidget(snapshot).catch(() => {
+            written = '';
+        });
     };
 
     onBoard(write);

@@ -12,7 +12,7 @@ export function readBaseUrl(address) {
 
 /** A key as pasted from LTA's email, without its label, quotes or spaces. Null if it could not go in a header. */
 export function readKey(text) {
-    const key = text.replace(/^.*key\s*:/i, '').replace(/[\s"'“”‘’\u200b]/g, '');
+    const key = text.replace(/^.*key\s*:/is, '').replace(/[\s"'“”‘’\u200b]/g, '');
 
     return key.length <= LONGEST_KEY && /^[\x21-\x7e]+$/.test(key) ? key : null;
 }

@@ -8,7 +8,7 @@ export const findFavourite = (favourites, wanted) => favourites.find(favourite =
 export function idsAfterMove(favourites, id, step) {
     const ids = favourites.map(favourite => favourite.id);
     const from = ids.indexOf(id);
-    ids.splice(Math.max(0, from + step), 0, ...ids.splice(from, 1));
+    if (from >= 0) ids.splice(Math.max(0, from + step), 0, ...ids.splice(from, 1));
 
     return ids;
 }

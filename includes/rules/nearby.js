@@ -18,9 +18,11 @@ export const CITY_CENTRE = { lat: 1.2931, lon: 103.852 };
 function stopsWithin(stops, position, radius) {
     const latSpan = radius / METRES_PER_DEGREE;
     const lonSpan = latSpan / Math.cos(position.lat * Math.PI / 180);
+    const [south, north] = [position.lat - latSpan, position.lat + latSpan];
+    const [west, east] = [position.lon - lonSpan, position.lon + lonSpan];
 
     return stops
-        .filter(stop => Math.abs(stop.lat - position.lat) <= latSpan && Math.abs(stop.lon - position.lon) <= lonSpan)
+        .filter(({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east)
         .map(stop => ({ stop, distanceM: metresBetween(position, stop) }))
         .filter(({ distanceM }) => distanceM <= radius)
         .sort((a, b) => a.distanceM - b.distanceM);
@@ -55,7 +57,8 @@ export function chooseNearby(stops, position, place) {
 
 /** 'good', 'rough' (recent but imprecise) or 'none' (missing or old). `now` is the phone's own clock, as the fix's is. */
 export function fixQuality(fix, now) {
-    if (!fix || now - fix.at > FIX_LASTS) return 'none';
+    // A fix from the future was made before the clock was put back, and may be of any age.
+    if (!fix || Math.abs(now - fix.at) > FIX_LASTS) return 'none';
 
     return fix.accuracy !== null && fix.accuracy <= WORST_ACCURACY ? 'good' : 'rough';
 }

@@ -7,7 +7,7 @@ const isText = value => typeof value === 'string';
 const FIELDS = {
     locationGranted: { fallback: false, isValid: value => typeof value === 'boolean' },
     lastLat: { fallback: null, isValid: value => Number.isFinite(value) && Math.abs(value) <= 90 },
-    lastLon: { fallback: null, isValid: Number.isFinite },
+    lastLon: { fallback: null, isValid: value => Number.isFinite(value) && Math.abs(value) <= 180 },
     lastRefreshAt: { fallback: null, isValid: Number.isFinite },
     // Where the stored tables came from: '' for DataMall, or the stand-in's name for its table set.
     staticDataVersion: { fallback: null, isValid: isText },
@@ -26,7 +26,7 @@ export async function readSettings() {
 
         return {
             settings: { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid.map(name => [name, stored[name]])) },
-            damaged: valid.length < present.length
+            damaged: valid.length < present.length || typeof stored !== 'object' || Array.isArray(stored)
         };
     } catch {
         return { settings: DEFAULT_SETTINGS, damaged: true };

@@ -30,10 +30,13 @@ export function openTransitDatabase() {
 
 /** Throws a damaged file away, to be downloaded again. */
 export async function discardTransitDatabase() {
-    const open = opening;
-    opening = null;
-    await (await open)?.closeAsync();
-    await deleteDatabaseAsync(NAME);
+    // An open file cannot be deleted, so until it has gone a reader gets the closed one, and cannot open it again.
+    try {
+        await (await opening)?.closeAsync();
+        await deleteDatabaseAsync(NAME);
+    } finally {
+        opening = null;
+    }
 }
 
 /** A query's rows as objects. They cross from SQLite as one JSON text, which is several times quicker than row by row. */
