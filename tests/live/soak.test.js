@@ -1,0 +1,121 @@
+import { HOUR, MINUTE, SECOND } from '../../includes/rules/time';
+import { seededRandom } from '../../tools/seededRandom';
+import { FAILURES } from '../../tools/stand-in/switches';
+import { dataMall, requestsFor, setSwitches, trueNow } from '../support/fakeDataMall';
+import {
+    app, changeClock, fillDisk, freshPhone, HOME, kill, launch, look, phone, saveAlert, setInView, sleep, storedRiderData,
+    storedTables, wait
+} from '../support/wholeApp';
+
+const STEPS = 150;
+const OTHER = '06509';
+// Two polls and the longest wait for a reply, and the Date header's own error.
+const OLDEST_LIVE = 75 * SECOND;
+
+const favourites = () => app('live/favourites').useFavourites.getState().list;
+
+function mend() {
+    setSwitches({ fail: null });
+    Object.assign(dataMall, { offline: false, intercept: null });
+    phone.beforeWrite = null;
+}
+
+// Jest fails a test in which a timer throws or a rejection goes unhandled.
+test.each([1, 2, 3])('a seeded mix of every fault loses nothing and mends by itself (seed %i)', async seed => {
+    const random = seededRandom(seed);
+    const pick = list => list[Math.floor(random() * list.length)];
+    const kept = { favourites: new Set(), alerts: new Set() };
+    const sources = new Set();
+    let lives = 0;
+    let counted = 0;
+    let lastAsked;
+
+    async function restart() {
+        lives++;
+        lastAsked = new Map();
+        counted = dataMall.requests.length;
+        await launch(0);
+        app('live/arrivals').watchStop(OTHER);
+    }
+
+    function check() {
+        for (const { path, query: { BusStopCode }, at } of dataMall.requests.slice(counted)) {
+            if (path !== '/v3/BusArrival') continue;
+            expect(at - (lastAsked.get(BusStopCode) ?? 0)).toBeGreaterThanOrEqual(30 * SECOND);
+            lastAsked.set(BusStopCode, at);
+        }
+        counted = dataMall.requests.length;
+
+        for (const { source, age } of [look(HOME), look(OTHER)]) {
+            sources.add(source);
+            if (source === 'live') expect(Math.abs(age)).toBeLessThanOrEqual(OLDEST_LIVE);
+        }
+        for (const [table, rows] of Object.entries(storedRiderData())) {
+            expect(rows.map(([id]) => id)).toEqual(expect.arrayContaining([...kept[table]]));
+        }
+    }
+
+    const addFavourite = () => app('live/favourites').addFavourite({ kind: 'stop', stopCode: String(random()), name: 'A stop' })
+        .then(() => favourites().forEach(({ id }) => kept.favourites.add(id)));
+
+    const events = [
+        mend,
+        mend,
+        mend,
+        () => setSwitches({ fail: pick(Object.keys(FAILURES)) }),
+        () => Object.assign(dataMall, { intercept: () => (random() < 0.4 ? { status: pick([404, 500]), body: 'No' } : null) }),
+        () => Object.assign(dataMall, { offline: true }),
+        fillDisk,
+        () => void addFavourite(),
+        () => void app('live/tableRefresh').refreshTables(),
+        () => {
+            // Only the newest 20 finished alerts are kept.
+            if (!look().board?.services.length || kept.alerts.size >= 15) return;
+            saveAlert().then(({ ok, alert }) => ok && kept.alerts.add(alert.id));
+        },
+        () => {
+            changeClock(pick([-3 * HOUR, -4 * MINUTE, 4 * MINUTE, 200 * HOUR]));
+            // A clock that jumps ahead makes a stop due at once.
+            lastAsked.clear();
+        },
+        () => {
+            let left = pick([0, 1, 2, 3, 5]);
+            phone.beforeWrite = () => left-- === 0 && kill();
+            addFavourite();
+        },
+        async () => {
+            await setInView(false);
+            const asked = requestsFor('/v3/BusArrival').length;
+            await wait(pick([2, 40, 100]) * SECOND);
+            sleep(pick([0, MINUTE, 2 * HOUR, 170 * HOUR]));
+            expect(requestsFor('/v3/BusArrival')).toHaveLength(asked);
+            if (!phone.dead) await setInView(true);
+        }
+    ];
+
+    await freshPhone();
+    await launch();
+    const tables = storedTables();
+    await restart();
+
+    for (let step = 0; step < STEPS; step++) {
+        await pick(events)();
+        for (const pause of [0, 50, 5 * SECOND, random() * 40 * SECOND]) {
+            await wait(Math.round(pause));
+            check();
+        }
+        if (phone.dead) await restart();
+    }
+
+    mend();
+    await wait(4 * MINUTE);
+    expect([look(HOME).source, look(OTHER).source]).toEqual(['live', 'live']);
+    expect(Math.abs(app('live/clock').now() - trueNow())).toBeLessThan(4 * SECOND);
+    expect(app('live/alerts').useAlerts.getState().saveFailed).toBe(false);
+    expect(favourites().map(({ id }) => id)).toEqual(expect.arrayContaining([...kept.favourites]));
+    expect(storedTables()).toEqual(tables);
+
+    // The run met what it claims to.
+    expect([...sources]).toEqual(expect.arrayContaining(['live', 'stored', 'offline', 'delayed']));
+    expect(Math.min(lives - 1, kept.favourites.size, kept.alerts.size)).toBeGreaterThan(0);
+});

@@ -1,0 +1,130 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { MINUTE, SECOND } from '../../includes/rules/time';
+import { dataMall } from '../support/fakeDataMall';
+import { disk, putFile } from '../support/fakeSqlite';
+import {
+    app, FAVOURITES, freshPhone, HOME, launch, look, phone, saveAlert, saveFavourites, storedRiderData, storedTables, toastTexts,
+    wait
+} from '../support/wholeApp';
+
+const RUBBISH = new Uint8Array(8192).fill(7);
+const TABLES_RESET = expect.stringMatching(/stored stops were damaged/);
+
+const settings = () => app('live/settings').useSettings.getState();
+const favourites = () => app('live/favourites').useFavourites.getState().list;
+const alerts = () => app('live/alerts').useAlerts.getState().active;
+
+// The fixtures were written by release 1 and never change: every later migration has to open them.
+test('release 1’s database and settings open whole', async () => {
+    const fixture = name => fs.readFileSync(path.join(__dirname, '../fixtures', name));
+    await freshPhone();
+    await putFile('rider.db', fixture('rider-v1.db'));
+    phone.items.set('settings', fixture('settings-v1.json').toString());
+    dataMall.offline = true;
+    await launch();
+
+    expect(favourites()).toMatchObject([...FAVOURITES].reverse());
+    expect(alerts()).toMatchObject([{ stopCode: HOME, serviceNo: '2', leadMin: 3, targetArrival: 1787530728000 }]);
+    expect(settings()).toMatchObject({
+        theme: 'dark', placeCode: '06509', locationGranted: true, staticDataVersion: '', lastRefreshAt: 1787529604900
+    });
+    expect([toastTexts(), app('live/notices').useNotices.getState().storage]).toEqual([[], null]);
+});
+
+describe('damage', () => {
+    let ids;
+    let tables;
+
+    const riderIds = () => [favourites(), alerts()].map(list => list.map(({ id }) => id));
+
+    function expectAllWell() {
+        expect([riderIds(), look().source]).toEqual([ids, 'live']);
+        expect(storedTables()).toEqual(tables);
+    }
+
+    beforeEach(async () => {
+        await freshPhone();
+        await launch();
+        await saveFavourites();
+        await saveAlert();
+        await wait(SECOND);
+        ids = riderIds();
+        tables = storedTables();
+        expect(ids.flat()).toHaveLength(4);
+    });
+
+    test.each(['{"theme": "da', 'null', '[]', '7'])('settings of %s are reset, with one message', async text => {
+        phone.items.set('settings', text);
+        await launch();
+        expect(toastTexts()).toEqual([expect.stringMatching(/setting could not be read/)]);
+        expectAllWell();
+
+        await launch();
+        expect(toastTexts()).toEqual([]);
+    });
+
+    test.each([{ theme: 'sepia' }, { lastLat: 'x' }, { lastLon: 1e300 }])('the setting %j is reset alone', async damaged => {
+        await app('live/settings').changeSettings({ placeCode: '06509', ...damaged });
+        await launch();
+
+        expect(toastTexts()).toEqual([expect.stringMatching(/setting could not be read/)]);
+        expect(settings()).toMatchObject({ placeCode: '06509', theme: 'system' });
+        expectAllWell();
+    });
+
+    test.each([
+        ['cut short', text => text.slice(0, 500)],
+        ['changed in one digit', text => text.replace('"estimatedArrival":17', '"estimatedArrival":18')],
+        ['rubbish', () => '\n\n']
+    ])('a last view that is %s is not drawn', async (name, spoil) => {
+        phone.items.set('lastView', spoil(phone.items.get('lastView')));
+        await launch(0);
+        expect(look().board).toBe(null);
+
+        await wait(SECOND);
+        expectAllWell();
+    });
+
+    test.each([
+        ['is rubbish', () => putFile('transit.db', RUBBISH)],
+        ['has lost a table', () => disk.files.get('transit.db').exec('DROP TABLE routeStops')],
+        ['is a newer release’s', () => disk.files.get('transit.db').exec('PRAGMA user_version = 99')]
+    ])('a transit database that %s is downloaded again, with a message', async (name, spoil) => {
+        await spoil();
+        await launch(MINUTE);
+
+        expect(toastTexts()).toEqual([TABLES_RESET]);
+        expectAllWell();
+    });
+
+    test('damage that several readers meet at once gives one message, and is mended', async () => {
+        disk.files.get('transit.db').exec('DROP TABLE routeStops');
+        phone.toasts = [];
+        await Promise.all(['a', 'b', 'c'].map(app('live/tables').loadRoutes));
+        await wait(MINUTE);
+
+        expect(toastTexts()).toEqual([TABLES_RESET]);
+        expectAllWell();
+    });
+
+    test('a rider’s database of a newer release is left as it is, and times still show', async () => {
+        disk.files.get('rider.db').exec('PRAGMA user_version = 99');
+        const before = storedRiderData();
+        await launch();
+        await app('live/favourites').removeFavourite(favourites()[0]);
+
+        expect([app('live/notices').useNotices.getState().storage, look().source]).toEqual(['newer', 'live']);
+        expect(storedRiderData()).toEqual(before);
+    });
+
+    test('a rider’s database that is rubbish is reported and left as it is, and times still show', async () => {
+        await putFile('rider.db', RUBBISH);
+        const file = disk.files.get('rider.db');
+        await launch();
+
+        expect([app('live/notices').useNotices.getState().storage, look().source]).toEqual(['corrupt', 'live']);
+        expect(disk.files.get('rider.db') === file).toBe(true);
+    });
+});
