@@ -1,5 +1,6 @@
 import { onlineManager, QueryObserver, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { create } from 'zustand';
 
 import { fetchArrivals } from '../datamall/fetchArrivals';
 import { RequestFailure } from '../datamall/request';
@@ -9,11 +10,13 @@ import { clockOffset, now, setClockOffset } from './clock';
 import { isForeground } from './foreground';
 import { showToast } from './notices';
 import { queryClient, repeating, whenInView } from './queryClient';
-import { useSource } from './source';
 
 // A stop's one cache entry: its last good reply, and how the polls since have gone.
 const NOTHING_YET = { board: null, failure: null, failures: 0, restored: false };
 const ALL_STOPS = ['arrivals'];
+
+/** Where the last arrivals came from: '' for DataMall, the stand-in's name for its tables, or null before any reply. */
+export const useSource = create(() => ({ source: null }));
 
 const keyOf = stopCode => [...ALL_STOPS, stopCode];
 

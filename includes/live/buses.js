@@ -36,7 +36,9 @@ export function useBusesOnRoute(stopCode, serviceNo, poll) {
     const routes = useRoutes(serviceNo);
     const stopsByCode = useTables(tables => tables.stopsByCode);
     const traces = useMemo(
-        () => (routes ? traceDepartures({ routes, stopsByCode, stopCode, departures: poll.departures, now: poll.receivedAt }) : NONE),
+        () => (routes
+            ? traceDepartures({ routes, stopsByCode, stopCode, departures: poll.departures, now: poll.receivedAt })
+            : NONE),
         [routes, stopsByCode, stopCode, poll]
     );
 
@@ -56,6 +58,7 @@ export function useAlertedBuses(stopCode) {
 
     return useMemo(() => Object.fromEntries(rows.map(({ key, serviceNo, service }) => [
         key,
-        (service?.departures ?? []).flatMap((departure, index) => (findAlert(active, { stopCode, serviceNo, departure }) ? [index] : []))
+        (service?.departures ?? [])
+            .flatMap((departure, index) => (findAlert(active, { stopCode, serviceNo, departure }) ? [index] : []))
     ]).filter(([, indexes]) => indexes.length > 0)), [rows, active, stopCode]);
 }

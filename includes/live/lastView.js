@@ -31,8 +31,9 @@ function currentView() {
     const nearby = useNearby.getState();
     const times = nearby.around.slice(0, STOPS_WITH_TIMES)
         .map(({ stop }) => ({ stopCode: stop.code, board: peekStop(stop.code).board, calls: peekCalls(stop.code) }));
-    const named = times.flatMap(({ board, calls }) => [...calls, ...board?.services.flatMap(service => service.departures) ?? []]);
-    const codes = new Set([...nearby.around.map(({ stop }) => stop.code), ...named.map(({ destinationCode }) => destinationCode)]);
+    const named = times
+        .flatMap(({ board, calls }) => [...calls, ...board?.services.flatMap(service => service.departures) ?? []]);
+    const codes = new Set([...nearby.around.map(({ stop }) => stop.code), ...named.map(each => each.destinationCode)]);
 
     return {
         nearby,

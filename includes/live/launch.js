@@ -23,8 +23,10 @@ import { startWidget } from './widget';
 export const useLaunch = create(() => ({ ready: false, tappedStop: null }));
 
 async function openRiderData() {
+    const onOpenStop = stopCode => useLaunch.setState({ tappedStop: { stopCode } });
+
     try {
-        await Promise.all([loadFavourites(), startAlerts({ onOpenStop: stopCode => useLaunch.setState({ tappedStop: { stopCode } }) })]);
+        await Promise.all([loadFavourites(), startAlerts({ onOpenStop })]);
     } catch (error) {
         useNotices.setState({ storage: storageFault(error) });
     }

@@ -1,8 +1,8 @@
+import { useSource } from './arrivals';
 import { now } from './clock';
 import { afterFirstTimes } from './firstTimes';
 import { isForeground, onForegroundChange } from './foreground';
 import { changeSettings, useSettings } from './settings';
-import { useSource } from './source';
 import { loadStoredTables, publishTables, recoverTables, useTables } from './tables';
 import { fetchTable } from '../datamall/fetchTables';
 import { RequestFailure } from '../datamall/request';
