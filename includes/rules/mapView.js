@@ -39,5 +39,7 @@ export function inView(places, view, size) {
     if (view.zoom < MARKERS_FROM_ZOOM) return [];
     const { latitudeDelta, longitudeDelta } = toRegion(view, size);
 
-    return places.filter(({ lat, lon }) => Math.abs(lat - view.lat) <= latitudeDelta / 2 && Math.abs(lon - view.lon) <= longitudeDelta / 2);
+    return places
+        .filter(({ lat, lon }) => Math.abs(lat - view.lat) <= latitudeDelta / 2
+            && Math.abs(lon - view.lon) <= longitudeDelta / 2);
 }

@@ -50,5 +50,6 @@ export function approachLine(trace, buses, unfolded) {
 }
 
 function isSameVehicle(a, b) {
-    return Boolean(b.bus) && a.stopIndex !== b.stopIndex && a.bus.nextIndex === b.bus.nextIndex && a.bus.fraction === b.bus.fraction;
+    return Boolean(b.bus) && a.stopIndex !== b.stopIndex
+        && a.bus.nextIndex === b.bus.nextIndex && a.bus.fraction === b.bus.fraction;
 }
