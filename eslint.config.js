@@ -35,7 +35,7 @@ module.exports = [
             '@stylistic/arrow-parens': ['error', 'as-needed'],
             '@stylistic/jsx-one-expression-per-line': 'off',
             '@stylistic/jsx-quotes': ['error', 'prefer-single'],
-            '@stylistic/max-len': ['error', { code: 130, ignoreStrings: true, ignoreTemplateLiterals: true }],
+            '@stylistic/max-len': ['error', { code: 130 }],
             '@stylistic/multiline-ternary': 'off',
             '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
             'import/named': 'error',
@@ -56,5 +56,10 @@ module.exports = [
         }
     },
     { files: ['*.config.js', 'plugins/**', 'targets/**', 'tools/**', 'tests/**'], languageOptions: { globals: globals.node } },
+    // A sentence or a test's name is easier to find on one line.
+    {
+        files: ['includes/text/en/**', 'tests/**'],
+        rules: { '@stylistic/max-len': ['error', { code: 130, ignoreStrings: true, ignoreTemplateLiterals: true }] }
+    },
     { files: ['tests/**'], languageOptions: { globals: globals.jest } }
 ];

@@ -6,6 +6,6 @@ module.exports = {
         'targets/widget/expo-target.config.js',
         'tests/**/*.{test,spec}.js'
     ],
-    // The icon package loads its font through it, without declaring it.
+    // An optional peer of the icon package, which loads its font through it.
     ignoreDependencies: ['expo-font']
 };

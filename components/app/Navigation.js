@@ -33,13 +33,12 @@ const PAGE = { headerShown: false, presentation: Platform.OS === 'web' ? 'transp
 const SHEET = { presentation: 'containedTransparentModal', animation: 'none', contentStyle: { backgroundColor: 'transparent' } };
 
 const shell = ({ children }) => <ScreenShell>{children}</ScreenShell>;
-const tabShell = ({ route, children }) => <ScreenShell tabKey={route.key}>{children}</ScreenShell>;
 const tabBar = props => <TabBar {...props} />;
 const pageTitle = { formatter: () => t('appName') };
 
 function Tabs() {
     return (
-        <Tab.Navigator tabBar={tabBar} screenLayout={tabShell} screenOptions={{ headerShown: false }}>
+        <Tab.Navigator tabBar={tabBar} screenLayout={shell} screenOptions={{ headerShown: false }}>
             <Tab.Screen name='Nearby' component={NearbyScreen} />
             <Tab.Screen name='Map' component={MapScreen} />
             <Tab.Screen name='Favourites' component={FavouritesScreen} />

@@ -1,7 +1,7 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { afterPaint } from '../../includes/live/afterPaint';
 import { t } from '../../includes/text';
@@ -18,15 +18,14 @@ function Broken({ resetErrorBoundary }) {
 }
 
 /** Keeps a screen's errors to itself, and a covered screen out of a browser keyboard's reach. */
-export default function ScreenShell({ tabKey, children }) {
+export default function ScreenShell({ children }) {
     const focused = useIsFocused();
-    const otherTab = useNavigationState(({ routes, index }) => Boolean(tabKey) && routes[index].key !== tabKey);
     const [onScreen, setOnScreen] = useState(focused);
 
     useEffect(() => afterPaint(() => setOnScreen(focused)), [focused]);
 
     return (
-        <View inert={!onScreen} style={[styles.fill, otherTab && !onScreen && styles.hidden]}>
+        <View inert={!onScreen} style={styles.fill}>
             <OnScreenContext value={onScreen}>
                 <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>
             </OnScreenContext>
@@ -35,7 +34,5 @@ export default function ScreenShell({ tabKey, children }) {
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
-    // A browser goes on painting a tab that lies under another.
-    hidden: Platform.select({ web: { visibility: 'hidden' }, default: {} })
+    fill: { flex: 1 }
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import Tap from './Tap';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
@@ -21,7 +21,9 @@ export const useRowStyles = themed(colours => StyleSheet.create({
         paddingLeft: SPACE.block,
         paddingRight: 6,
         borderRadius: RADIUS.row,
-        backgroundColor: colours.row
+        backgroundColor: colours.row,
+        // Lets a browser pass over the rows that are out of view.
+        ...Platform.select({ web: { contain: 'content' } })
     },
     greyed: { backgroundColor: colours.offlineFill },
     name: { flexGrow: 1, flexShrink: 1, flexBasis: 72, paddingRight: 4 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import MapGround from './MapGround';
 import { useHeading, useLocation } from '../../includes/live/location';
@@ -20,13 +20,14 @@ export default function MapScreen() {
     const centre = useNearby(nearby => nearby.centre);
     const stops = useTables(tables => tables.stops);
     const heading = useHeading(useOnScreen() && fix !== null);
-    const [size, setSize] = useState(null);
+    // The window's size serves until the map is measured, so that the first frame has its markers.
+    const [size, setSize] = useState(() => Dimensions.get('window'));
     // The map follows the rider until they move it.
     const [moved, setMoved] = useState(null);
     const { lat, lon } = centre ?? fix ?? CITY_CENTRE;
     const home = useMemo(() => ({ lat, lon, zoom: OPENING_ZOOM }), [lat, lon]);
     const view = moved ?? home;
-    const places = useMemo(() => (size ? [...inView(STATIONS, view, size), ...inView(stops, view, size)] : []), [stops, view, size]);
+    const places = useMemo(() => [...inView(STATIONS, view, size), ...inView(stops, view, size)], [stops, view, size]);
 
     function onLayout({ nativeEvent: { layout: { width, height } } }) {
         if (width > 0 && height > 0) setSize({ width, height });
@@ -40,7 +41,7 @@ export default function MapScreen() {
             actions={<RoundButton icon='crosshairs-gps' label={t('map.locate')} onPress={() => setMoved(null)} />}
         >
             <View testID='map' style={styles.map} onLayout={onLayout}>
-                {size && <MapGround view={view} size={size} places={places} rider={fix} heading={heading} onMove={setMoved} />}
+                <MapGround view={view} size={size} places={places} rider={fix} heading={heading} onMove={setMoved} />
                 {view.zoom < MARKERS_FROM_ZOOM && <View style={styles.hint}><Pill tone='accent' label={t('map.tooFar')} /></View>}
             </View>
         </Page>

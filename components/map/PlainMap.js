@@ -12,6 +12,7 @@ import { useGradual } from '../common/useGradual';
 
 const ZOOMS = { least: 13, most: 19, named: 17 };
 const SLOP = 6;
+const MARKERS_AT_FIRST = 8;
 const MARKERS_AT_A_TIME = 40;
 
 const corner = ({ x, y }) => ({ left: x - TOUCH_TARGET / 2, top: y - TOUCH_TARGET / 2 });
@@ -32,7 +33,7 @@ export default function PlainMap({ view, size, places, rider, heading, onMove })
     const styles = useStyles();
     const [drag] = useState(() => new Animated.ValueXY());
     const [dragging, setDragging] = useState(false);
-    const count = useGradual(places.length, MARKERS_AT_A_TIME);
+    const count = useGradual(places.length, MARKERS_AT_FIRST, MARKERS_AT_A_TIME);
 
     const { panHandlers } = useMemo(() => PanResponder.create({
         onMoveShouldSetPanResponderCapture: (event, { dx, dy }) => Math.hypot(dx, dy) > SLOP,
@@ -50,7 +51,7 @@ export default function PlainMap({ view, size, places, rider, heading, onMove })
 
     return (
         <View style={styles.ground} {...panHandlers}>
-            <Animated.View style={[StyleSheet.absoluteFill, { transform: drag.getTranslateTransform() }]}>
+            <Animated.View style={{ width: size.width, height: size.height, transform: drag.getTranslateTransform() }}>
                 {places.slice(0, count).map(place => (
                     <Place key={keyOfPlace(place)} place={place} {...toPoint(view, size, place)} named={Boolean(place.platforms) || view.zoom >= ZOOMS.named} />
                 ))}
@@ -71,7 +72,7 @@ export default function PlainMap({ view, size, places, rider, heading, onMove })
 }
 
 const useStyles = themed(colours => StyleSheet.create({
-    ground: { flex: 1, overflow: 'hidden', backgroundColor: colours.card, userSelect: 'none', touchAction: 'none' },
+    ground: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colours.card, userSelect: 'none', touchAction: 'none' },
     // Stops stand closer than a thumb's width. With no layer of its own, one's margin never covers another's dot.
     spot: { position: 'absolute', zIndex: Platform.select({ web: 'auto' }), width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
     mark: { zIndex: 1 },

@@ -11,7 +11,7 @@ import { t } from '../../includes/text';
 import { distanceText, joinDetails } from '../../includes/text/phrases';
 import { SPACE } from '../../includes/theme';
 import { goHome, openStation, openStop } from '../app/actions';
-import FilledRow, { useRowStyles } from '../common/FilledRow';
+import FilledRow from '../common/FilledRow';
 import Label from '../common/Label';
 import LineChips from '../common/LineChips';
 import MainButton from '../common/MainButton';
@@ -22,27 +22,36 @@ import { StopsAwaited } from '../nearby/NearbyNotices';
 // The best match is always on top, so the list must not follow a row that moves down.
 const STAY_AT_TOP = { disabled: true };
 
+// Every keystroke draws a screenful of these, so each has as few views as it can.
 const Result = memo(function Result({ place, onPlace }) {
-    const rowStyles = useRowStyles();
     const distance = useNearby(({ centre }) => centre && distanceText(metresBetween(centre, place)));
     const { platforms, name = place.description } = place;
+    const choosable = onPlace && !platforms;
+
+    const row = (
+        <FilledRow
+            testID='search-result'
+            onPress={() => (platforms ? openStation(place.codes[0]) : openStop(place.code))}
+            style={[styles.row, choosable ? styles.beside : styles.spaced]}
+        >
+            <Label kind='section' style={styles.name}>{name}</Label>
+            <Label tone='muted' style={styles.detail}>
+                {joinDetails(platforms ? t('search.station') : place.roadName, place.code, distance)}
+            </Label>
+            {platforms && <LineChips platforms={platforms} />}
+        </FilledRow>
+    );
+    if (!choosable) return row;
 
     return (
-        <View style={styles.item}>
-            <FilledRow
-                testID='search-result'
-                onPress={() => (platforms ? openStation(place.codes[0]) : openStop(place.code))}
-                style={styles.row}
-            >
-                <View style={rowStyles.name}>
-                    <Label kind='section'>{name}</Label>
-                    <Label tone='muted'>{joinDetails(platforms ? t('search.station') : place.roadName, place.code, distance)}</Label>
-                </View>
-                {platforms && <LineChips platforms={platforms} />}
-            </FilledRow>
-            {onPlace && !platforms && (
-                <MainButton quiet label={t('location.makePlace')} aria-label={t('location.makePlaceFor', { name })} onPress={() => onPlace(place)} />
-            )}
+        <View style={[styles.pair, styles.spaced]}>
+            {row}
+            <MainButton
+                quiet
+                label={t('location.makePlace')}
+                aria-label={t('location.makePlaceFor', { name })}
+                onPress={() => onPlace(place)}
+            />
         </View>
     );
 });
@@ -73,7 +82,7 @@ function SearchResults({ query, onClear }) {
                 data={results}
                 keyExtractor={keyOf}
                 renderItem={renderItem}
-                drawDistance={60}
+                drawDistance={0}
                 maintainVisibleContentPosition={STAY_AT_TOP}
                 keyboardShouldPersistTaps='handled'
                 onScrollBeginDrag={Keyboard.dismiss}
@@ -88,6 +97,10 @@ export default memo(SearchResults);
 
 const styles = StyleSheet.create({
     results: { flex: 1 },
-    item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row, paddingHorizontal: SPACE.block, paddingBottom: SPACE.row },
-    row: { flex: 1, paddingRight: SPACE.block }
+    spaced: { marginHorizontal: SPACE.block, marginBottom: SPACE.row },
+    pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row },
+    row: { minHeight: 60, alignContent: 'center', columnGap: SPACE.row },
+    beside: { flex: 1 },
+    name: { width: '100%' },
+    detail: { flexShrink: 1 }
 });

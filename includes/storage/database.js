@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { filesFree } from './filesFree';
 
 let lastOpening = null;
+let firstRefusal = null;
 
 /** Runs statements all or not at all. One call holds the connection throughout, so no other write can join them. */
 export async function runTogether(database, statements) {
@@ -30,7 +31,11 @@ async function migrate(database, migrations) {
 export function openDatabase(name, migrations) {
     // One at a time: in a browser, a second open fails while the first is still starting SQLite.
     const opening = (lastOpening ?? filesFree()).then(async () => {
-        const database = await openDatabaseAsync(name);
+        const database = await openDatabaseAsync(name).catch(error => {
+            // In a browser only the first refusal gives the cause, and every later one says this.
+            firstRefusal ??= error;
+            throw /Invalid VFS state/.test(error) ? firstRefusal : error;
+        });
         try {
             await migrate(database, migrations);
         } catch (error) {
@@ -46,7 +51,7 @@ export function openDatabase(name, migrations) {
 }
 
 const FAULTS = {
-    otherTab: /NoModificationAllowed|createSyncAccessHandle|Invalid VFS state/,
+    otherTab: /NoModificationAllowed|createSyncAccessHandle/,
     full: /disk is full|SQLITE_FULL|quota|no space/i,
     corrupt: /malformed|not a database|no such (table|column)|JSON/i,
     newer: /newer release/

@@ -3,7 +3,7 @@ import { expect, service, STOP, test } from './app';
 
 const EMPTY = 'Star a stop or long-press a bus to save it.';
 
-const shown = page => page.getByTestId('favourite').filter({ visible: true });
+const shown = page => page.locator('[data-testid=favourite]:not([inert] *)');
 
 async function saveBus(app, page, serviceNo) {
     await app.row(serviceNo).click({ delay: 900 });
