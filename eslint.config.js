@@ -26,7 +26,13 @@ module.exports = [
     { ignores: ['dist/', 'ios/', 'android/', '.expo/', 'test-results/'] },
     ...expo,
     stylistic.configs.customize({
-        indent: 4, quotes: 'single', semi: true, commaDangle: 'never', braceStyle: '1tbs', arrowParens: false, jsx: true
+        indent: 4,
+        quotes: 'single',
+        semi: true,
+        commaDangle: 'never',
+        braceStyle: '1tbs',
+        arrowParens: false,
+        jsx: true
     }),
     {
         // Imports are checked against the phone's module, which its browser twin follows.
@@ -39,7 +45,14 @@ module.exports = [
             '@stylistic/multiline-ternary': 'off',
             '@stylistic/quotes': ['error', 'single', { avoidEscape: true }],
             'import/named': 'error',
-            'import/order': ['error', { 'newlines-between': 'always', 'alphabetize': { order: 'asc', caseInsensitive: true }, 'groups': ['builtin', 'external', ['parent', 'sibling', 'index']] }],
+            'import/order': [
+                'error',
+                {
+                    'newlines-between': 'always',
+                    'alphabetize': { order: 'asc', caseInsensitive: true },
+                    'groups': ['builtin', 'external', ['parent', 'sibling', 'index']]
+                }
+            ],
             'import/no-named-as-default-member': 'off',
             'import/no-restricted-paths': ['error', { zones }],
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,11 +1,14 @@
+const NOT_COMPILED = [
+    '@?react-native', '@?expo', '@react-navigation', '@gluestack-ui', '@gorhom', '@bacons', '@shopify',
+    'i18n-js', 'make-plural', 'react-error-boundary'
+];
+
 const phone = platform => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/phone/**/*.test.js', `<rootDir>/tests/phone/**/*.test.${platform}.js`],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@?expo|@react-navigation|@gluestack-ui|@gorhom|@bacons|@shopify|i18n-js|make-plural|react-error-boundary))'
-    ]
+    transformIgnorePatterns: [`node_modules/(?!(${NOT_COMPILED.join('|')}))`]
 });
 
 module.exports = {

@@ -13,7 +13,9 @@ const projectRoot = path.resolve(__dirname, '..');
 function splitArguments(args) {
     const { values, tokens } = parseArgs({ args, options: { tables: { type: 'string' } }, strict: false, tokens: true });
     if (values.tables === true) throw new Error('--tables needs a folder.');
-    const ours = tokens.filter(token => token.name === 'tables').flatMap(({ index, inlineValue }) => [index, inlineValue ? index : index + 1]);
+    const ours = tokens
+        .filter(token => token.name === 'tables')
+        .flatMap(({ index, inlineValue }) => [index, inlineValue ? index : index + 1]);
 
     return { tables: values.tables, forExpo: args.filter((_, index) => !ours.includes(index)) };
 }

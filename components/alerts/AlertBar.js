@@ -34,10 +34,16 @@ function Bar({ alerts: [alert, ...others], saveFailed }) {
             >
                 <Icon name={saveFailed ? 'alert' : 'bell-ring'} size={22} tone='accent' />
                 <View style={styles.words}>
-                    <Label kind='strong' numberOfLines={1}>{bus}</Label>
-                    <Label kind='small' numberOfLines={1}>{joinDetails(alert.sample && t('sampleData'), where, alert.stopName)}</Label>
+                    <Label kind='strong' numberOfLines={1}>
+                        {bus}
+                    </Label>
+                    <Label kind='small' numberOfLines={1}>
+                        {joinDetails(alert.sample && t('sampleData'), where, alert.stopName)}
+                    </Label>
                 </View>
-                <Label kind='heading' tone={live ? 'text' : 'offline'} style={!alert.monitored && styles.scheduled}>{` ${figure}`}</Label>
+                <Label kind='heading' tone={live ? 'text' : 'offline'} style={!alert.monitored && styles.scheduled}>
+                    {` ${figure}`}
+                </Label>
                 {more && <Label kind='tag'>{` ${more}`}</Label>}
             </Tap>
             {open && <AlertCards alerts={[alert, ...others]} saveFailed={saveFailed} onClose={() => setOpen(false)} />}

@@ -87,16 +87,26 @@ export default function AlertSetup({ stop, pick, rows, live, onClose }) {
             {slot && (
                 <View style={[rowStyles.row, !live && rowStyles.greyed]}>
                     <View style={rowStyles.name}>
-                        <Label kind='section'>{spokenBus({ ...shownRow, destination: slot.otherDestination || shownRow.destination })}</Label>
+                        <Label kind='section'>
+                            {spokenBus({ ...shownRow, destination: slot.otherDestination || shownRow.destination })}
+                        </Label>
                         <Label tone='muted'>{stop.description}</Label>
                     </View>
-                    <View style={styles.bus}><Departure slot={slot} live={live} /></View>
+                    <View style={styles.bus}>
+                        <Departure slot={slot} live={live} />
+                    </View>
                 </View>
             )}
             <Label kind='strong'>{t('bell.lead')}</Label>
             <LeadPicker value={leadMin} onChange={setLeadMin} />
-            <Label kind='small' tone='muted'>{t('bell.locked')}</Label>
-            {access.ticksWhenLocked === false && <Label kind='small' tone='muted'>{t('bell.stillCountdown')}</Label>}
+            <Label kind='small' tone='muted'>
+                {t('bell.locked')}
+            </Label>
+            {access.ticksWhenLocked === false && (
+                <Label kind='small' tone='muted'>
+                    {t('bell.stillCountdown')}
+                </Label>
+            )}
             {access.exactAlarms === false && (
                 <Banner text={t('bell.exactAlarms')} action={t('bell.allowAlarms')} onAction={openExactAlarmSettings} />
             )}

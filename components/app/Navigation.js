@@ -57,7 +57,13 @@ export default function Navigation() {
     }, [ready, tappedStop]);
 
     return (
-        <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={pageTitle} onReady={() => setReady(true)}>
+        <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            linking={linking}
+            documentTitle={pageTitle}
+            onReady={() => setReady(true)}
+        >
             <Stack.Navigator screenLayout={shell} screenOptions={PAGE}>
                 <Stack.Screen name='Tabs' component={Tabs} options={{ presentation: 'card' }} />
                 <Stack.Screen name='Stop' component={StopScreen} options={SHEET} />

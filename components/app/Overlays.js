@@ -20,7 +20,8 @@ export default function Overlays() {
         // On a phone there is nothing to download, so the icons need not wait.
         if (Platform.OS === 'web') afterFirstTimes().then(loadDeferred);
         else loadDeferred();
-    }, []);
+        // A toast needs the deferred code, so it is also the moment to try again after a failed download.
+    }, [toast]);
 
     return toast && <ErrorBoundary fallback={null} resetKeys={[toast]}><ToastsWhenLoaded /></ErrorBoundary>;
 }

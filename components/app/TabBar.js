@@ -18,11 +18,19 @@ export default function TabBar({ state, navigation, insets }) {
                 const selected = index === state.index;
 
                 return (
-                    <Tap key={name} role='tab' aria-selected={selected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+                    <Tap
+                        key={name}
+                        role='tab'
+                        aria-selected={selected}
+                        onPress={() => navigation.navigate(name)}
+                        style={styles.tab}
+                    >
                         <View style={[styles.icon, selected && styles.selected]}>
                             <Icon name={ICONS[name]} tone={selected ? 'accent' : 'muted'} />
                         </View>
-                        <Label kind='tag' tone={selected ? 'text' : 'muted'} maxFontSizeMultiplier={1.5}>{t(`tabs.${name}`)}</Label>
+                        <Label kind='tag' tone={selected ? 'text' : 'muted'} maxFontSizeMultiplier={1.5}>
+                            {t(`tabs.${name}`)}
+                        </Label>
                     </Tap>
                 );
             })}

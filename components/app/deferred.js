@@ -37,6 +37,8 @@ export function deferred(name) {
 
         if (Part) return <Part {...props} />;
 
-        return failed && <Message title={t('broken.title')} body={t('broken.body')} action={t('retry')} onAction={loadDeferred} />;
+        return (
+            failed && <Message title={t('broken.title')} body={t('broken.body')} action={t('retry')} onAction={loadDeferred} />
+        );
     };
 }

@@ -17,10 +17,14 @@ export default function Dialog({ title, onClose, children }) {
                 <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
                 <View style={styles.panel}>
                     <View style={styles.header}>
-                        <Label role='heading' kind='title' style={styles.title}>{title}</Label>
+                        <Label role='heading' kind='title' style={styles.title}>
+                            {title}
+                        </Label>
                         <RoundButton icon='close' label={t('close')} onPress={onClose} />
                     </View>
-                    <ScrollView contentContainerStyle={[styles.body, { paddingBottom: SPACE.card + bottom }]}>{children}</ScrollView>
+                    <ScrollView contentContainerStyle={[styles.body, { paddingBottom: SPACE.card + bottom }]}>
+                        {children}
+                    </ScrollView>
                 </View>
             </View>
         </Modal>

@@ -15,6 +15,12 @@ export default function RoundButton({ icon, label, tone, plain = false, ...props
 }
 
 const useStyles = themed(colours => StyleSheet.create({
-    button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+    button: {
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.round
+    },
     filled: { backgroundColor: colours.row }
 }));

@@ -7,7 +7,10 @@ export function useGradual(total, first, step = first) {
     const [count, setCount] = useState(first);
     const unfinished = count < total;
 
-    useEffect(() => (unfinished ? afterPaint(() => startTransition(() => setCount(count + step))) : undefined), [count, unfinished, step]);
+    useEffect(
+        () => (unfinished ? afterPaint(() => startTransition(() => setCount(count + step))) : undefined),
+        [count, unfinished, step]
+    );
 
     return count;
 }

@@ -39,7 +39,12 @@ function FavouriteRow({ favourite, onScreen, editing, wasDrag }) {
             {editing && (
                 <View style={styles.buttons}>
                     {actions.map(action => (
-                        <RoundButton key={action.name} icon={ACTIONS[action.name].icon} label={action.label} onPress={() => ACTIONS[action.name].run(favourite)} />
+                        <RoundButton
+                            key={action.name}
+                            icon={ACTIONS[action.name].icon}
+                            label={action.label}
+                            onPress={() => ACTIONS[action.name].run(favourite)}
+                        />
                     ))}
                 </View>
             )}

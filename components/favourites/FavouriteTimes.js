@@ -5,12 +5,11 @@ import { useStopView } from '../../includes/live/stopView';
 import { useStop, useTables } from '../../includes/live/tables';
 import { findStation } from '../../includes/rules/stations';
 import { t } from '../../includes/text';
-import { joinDetails, joinSpoken, spokenRow, updatedText } from '../../includes/text/phrases';
+import { joinDetails, joinSpoken, updatedText } from '../../includes/text/phrases';
 import FilledRow, { useRowStyles } from '../common/FilledRow';
 import Label from '../common/Label';
 import StationSummary from '../station/StationSummary';
-import Departure, { Columns } from '../stop/Departure';
-import { isAwaited, ServiceName, ServiceNote } from '../stop/ServiceParts';
+import { isAwaited, ServiceTimes, spokenService } from '../stop/ServiceParts';
 import StopSummary from '../stop/StopSummary';
 
 function Plain({ title, note, ...props }) {
@@ -26,7 +25,6 @@ function Plain({ title, note, ...props }) {
 
 /** A saved bus, with a line for each direction in which it leaves the stop. */
 function SavedBus({ stop, serviceNo, label, onScreen, ...props }) {
-    const rowStyles = useRowStyles();
     const view = useStopView(stop.code, onScreen);
     const rows = view.rows.filter(row => row.serviceNo === serviceNo);
     const live = view.source === 'live';
@@ -36,16 +34,15 @@ function SavedBus({ stop, serviceNo, label, onScreen, ...props }) {
     if (rows.length === 0) return <Plain title={label} note={t(awaited ? 'loading' : 'favourites.notListed')} {...props} />;
 
     return (
-        <FilledRow greyed={!live} aria-label={joinSpoken(...rows.map(row => spokenRow(row, live)), about)} {...props}>
+        <FilledRow greyed={!live} aria-label={joinSpoken(...rows.map(row => spokenService(row, view.source)), about)} {...props}>
             {rows.map(row => (
                 <View key={row.key} style={styles.line}>
-                    <View style={rowStyles.name}><ServiceName row={row} live={live} /></View>
-                    {row.slots.length > 0 || awaited
-                        ? <Columns slots={row.slots}>{slot => <View testID='departure'><Departure slot={slot} live={live} /></View>}</Columns>
-                        : <ServiceNote row={row} />}
+                    <ServiceTimes row={row} source={view.source} />
                 </View>
             ))}
-            <Label kind='tag' tone='muted' style={styles.about}>{about}</Label>
+            <Label kind='tag' tone='muted' style={styles.about}>
+                {about}
+            </Label>
         </FilledRow>
     );
 }

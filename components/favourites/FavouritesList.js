@@ -48,9 +48,17 @@ export default function FavouritesList({ list, editing }) {
         reorderFavourites([...data, ...list.slice(count)].map(keyOf));
     }
 
-    const renderItem = useCallback(({ item, index }) => (
-        <FavouriteRow favourite={item} onScreen={focused && index >= first && index <= last} editing={editing} wasDrag={wasDrag} />
-    ), [focused, first, last, editing, wasDrag]);
+    const renderItem = useCallback(
+        ({ item, index }) => (
+            <FavouriteRow
+                favourite={item}
+                onScreen={focused && index >= first && index <= last}
+                editing={editing}
+                wasDrag={wasDrag}
+            />
+        ),
+        [focused, first, last, editing, wasDrag]
+    );
 
     return (
         <GestureHandlerRootView>

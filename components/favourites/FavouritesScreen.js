@@ -21,7 +21,12 @@ function StillList({ list }) {
     return (
         <View style={styles.still}>
             {list.slice(0, ROWS_ON_SCREEN).map(favourite => (
-                <FavouriteTimes key={favourite.id} favourite={favourite} onScreen={false} onPress={() => openFavourite(favourite)} />
+                <FavouriteTimes
+                    key={favourite.id}
+                    favourite={favourite}
+                    onScreen={false}
+                    onPress={() => openFavourite(favourite)}
+                />
             ))}
         </View>
     );

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { openFavourite } from './openFavourite';
 import { favouriteLabel, useFavourites } from '../../includes/live/favourites';
+import { useStop } from '../../includes/live/tables';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import Icon from '../common/Icon';
 import Label from '../common/Label';
@@ -14,10 +15,13 @@ const CHIPS_ON_SCREEN = 6;
 const CHIPS_AT_A_TIME = 30;
 
 const Chip = memo(function Chip({ favourite }) {
+    // LTA renames stops, and the saved name is only for one that has gone.
+    const name = useStop(favourite.stopCode)?.description ?? favourite.name;
+
     return (
         <Tap testID='favourite' onPress={() => openFavourite(favourite)} style={useStyles().chip}>
             <Icon name={ICONS[favourite.kind]} size={18} tone='accent' />
-            <Label kind='strong' numberOfLines={1}>{favouriteLabel(favourite)}</Label>
+            <Label kind='strong' numberOfLines={1}>{favouriteLabel({ ...favourite, name })}</Label>
         </Tap>
     );
 });

@@ -22,12 +22,25 @@ function StillMarker({ at, look, ...props }) {
         return () => clearTimeout(timer);
     }, [look]);
 
-    return <Marker coordinate={{ latitude: at.lat, longitude: at.lon }} anchor={CENTRED} tracksViewChanges={drawn !== look} {...props} />;
+    return (
+        <Marker
+            coordinate={{ latitude: at.lat, longitude: at.lon }}
+            anchor={CENTRED}
+            tracksViewChanges={drawn !== look}
+            {...props}
+        />
+    );
 }
 
 const Place = memo(function Place({ place, scheme }) {
     return (
-        <StillMarker at={place} look={scheme} zIndex={place.platforms ? 1 : 0} accessibilityLabel={nameOfPlace(place)} onPress={() => openPlace(place)}>
+        <StillMarker
+            at={place}
+            look={scheme}
+            zIndex={place.platforms ? 1 : 0}
+            accessibilityLabel={nameOfPlace(place)}
+            onPress={() => openPlace(place)}
+        >
             <PlaceMark place={place} />
         </StillMarker>
     );

@@ -51,7 +51,9 @@ export function RiderMark({ heading }) {
 
     return (
         <Svg width={44} height={44}>
-            {heading !== null && <Path d='M22 1 L30 14 L14 14 Z' fill={accent} stroke={RIM} transform={`rotate(${heading} 22 22)`} />}
+            {heading !== null && (
+                <Path d='M22 1 L30 14 L14 14 Z' fill={accent} stroke={RIM} transform={`rotate(${heading} 22 22)`} />
+            )}
             <Circle cx={22} cy={22} r={8} fill={accent} stroke={RIM} strokeWidth={3} />
         </Svg>
     );

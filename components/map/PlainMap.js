@@ -22,8 +22,14 @@ const Place = memo(function Place({ place, x, y, named }) {
 
     return (
         <Tap aria-label={nameOfPlace(place)} onPress={() => openPlace(place)} style={[styles.spot, corner({ x, y })]}>
-            <View style={styles.mark}><PlaceMark place={place} /></View>
-            {named && <Label kind='tiny' tone='muted' numberOfLines={1} style={styles.name}>{place.name ?? place.description}</Label>}
+            <View style={styles.mark}>
+                <PlaceMark place={place} />
+            </View>
+            {named && (
+                <Label kind='tiny' tone='muted' numberOfLines={1} style={styles.name}>
+                    {place.name ?? place.description}
+                </Label>
+            )}
         </Tap>
     );
 });
@@ -53,10 +59,19 @@ export default function PlainMap({ view, size, places, rider, heading, onMove })
         <View style={styles.ground} {...panHandlers}>
             <Animated.View style={{ width: size.width, height: size.height, transform: drag.getTranslateTransform() }}>
                 {places.slice(0, count).map(place => (
-                    <Place key={keyOfPlace(place)} place={place} {...toPoint(view, size, place)} named={Boolean(place.platforms) || view.zoom >= ZOOMS.named} />
+                    <Place
+                        key={keyOfPlace(place)}
+                        place={place}
+                        {...toPoint(view, size, place)}
+                        named={Boolean(place.platforms) || view.zoom >= ZOOMS.named}
+                    />
                 ))}
                 {rider && (
-                    <View role='img' aria-label={t('map.you')} style={[styles.spot, styles.rider, corner(toPoint(view, size, rider))]}>
+                    <View
+                        role='img'
+                        aria-label={t('map.you')}
+                        style={[styles.spot, styles.rider, corner(toPoint(view, size, rider))]}
+                    >
                         <RiderMark heading={heading} />
                     </View>
                 )}
@@ -72,9 +87,24 @@ export default function PlainMap({ view, size, places, rider, heading, onMove })
 }
 
 const useStyles = themed(colours => StyleSheet.create({
-    ground: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colours.card, userSelect: 'none', touchAction: 'none' },
+    ground: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        overflow: 'hidden',
+        backgroundColor: colours.card,
+        userSelect: 'none',
+        touchAction: 'none'
+    },
     // Stops stand closer than a thumb's width. With no layer of its own, one's margin never covers another's dot.
-    spot: { position: 'absolute', zIndex: Platform.select({ web: 'auto' }), width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+    spot: {
+        position: 'absolute',
+        zIndex: Platform.select({ web: 'auto' }),
+        width: TOUCH_TARGET,
+        height: TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center'
+    },
     mark: { zIndex: 1 },
     name: { position: 'absolute', top: 36, width: 130, maxWidth: 130, textAlign: 'center', pointerEvents: 'none' },
     rider: { zIndex: 2, pointerEvents: 'none' },

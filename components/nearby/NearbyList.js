@@ -43,9 +43,15 @@ function listItems({ around: [nearest, ...others], centre, isPlace }) {
 const DRAW = {
     far: () => <Banner text={t('location.far')} action={t('location.choose')} onAction={openSearch} />,
     nearest: ({ stop, distanceM, twin }) => <NearestCard key={stop.code} stop={stop} distanceM={distanceM} twin={twin} />,
-    title: ({ title }) => <Label role='heading' kind='section' style={styles.title}>{title}</Label>,
+    title: ({ title }) => (
+        <Label role='heading' kind='section' style={styles.title}>
+            {title}
+        </Label>
+    ),
     stop: ({ stop, distanceM }, onScreen) => <StopSummary stop={stop} detail={distanceText(distanceM)} onScreen={onScreen} />,
-    station: ({ station, distanceM }, onScreen) => <StationSummary station={station} detail={distanceText(distanceM)} onScreen={onScreen} />
+    station: ({ station, distanceM }, onScreen) => (
+        <StationSummary station={station} detail={distanceText(distanceM)} onScreen={onScreen} />
+    )
 };
 
 const keyOf = item => item.key;

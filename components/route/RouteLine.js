@@ -60,7 +60,16 @@ export default function RouteLine({ trace, buses, live, reveal: { busRef, stopRe
 
         const here = stop === stopIndex;
 
-        return <RouteStop key={stop} ref={here ? stopRef : null} stopCode={stops[stop].stopCode} here={here} first={position === 0} last={stop === endIndex} />;
+        return (
+            <RouteStop
+                key={stop}
+                ref={here ? stopRef : null}
+                stopCode={stops[stop].stopCode}
+                here={here}
+                first={position === 0}
+                last={stop === endIndex}
+            />
+        );
     }
 
     return (

@@ -13,7 +13,9 @@ import LineChips from '../common/LineChips';
 import Tap from '../common/Tap';
 
 function estimateText(count) {
-    return count < 100 ? t('route.estimate', { count }) : t('route.estimateHours', { hours: Math.floor(count / 60), minutes: count % 60 });
+    return count < 100
+        ? t('route.estimate', { count })
+        : t('route.estimateHours', { hours: Math.floor(count / 60), minutes: count % 60 });
 }
 
 /** A stop on the line. `here` marks the rider's own, and a later one has the `minutes` and `time` of its estimate. */
@@ -27,23 +29,36 @@ function RouteStop({ stopCode, here = false, first, last, minutes, time, live, r
         <Tap
             ref={ref}
             testID='route-stop'
-            aria-label={joinSpoken(name, here && t('route.thisStop'), station?.codes.join(' '), time && t('route.spokenEstimate', { time }))}
+            aria-label={joinSpoken(
+                name,
+                here && t('route.thisStop'),
+                station?.codes.join(' '),
+                time && t('route.spokenEstimate', { time })
+            )}
             onPress={() => openStop(stopCode)}
             style={[styles.stop, here && styles.here]}
         >
-            <Rail first={first} last={last}><View style={[styles.dot, here && styles.dotHere]} /></Rail>
+            <Rail first={first} last={last}>
+                <View style={[styles.dot, here && styles.dotHere]} />
+            </Rail>
             <View style={styles.names}>
                 <Label kind={here ? 'section' : 'strong'}>{name}</Label>
                 <View style={styles.details}>
-                    <Label kind='small' tone={here ? 'text' : 'muted'}>{joinDetails(stopCode, stop?.roadName)}</Label>
+                    <Label kind='small' tone={here ? 'text' : 'muted'}>
+                        {joinDetails(stopCode, stop?.roadName)}
+                    </Label>
                     {station && <LineChips platforms={station.platforms} />}
                 </View>
             </View>
             {here && <Label kind='tag'>{t('route.thisStop')}</Label>}
             {time && (
                 <View style={styles.estimate}>
-                    <Label kind='strong' tone={live ? 'text' : 'offline'}>{estimateText(minutes)}</Label>
-                    <Label kind='small' tone={live ? 'muted' : 'offline'}>{time}</Label>
+                    <Label kind='strong' tone={live ? 'text' : 'offline'}>
+                        {estimateText(minutes)}
+                    </Label>
+                    <Label kind='small' tone={live ? 'muted' : 'offline'}>
+                        {time}
+                    </Label>
                 </View>
             )}
         </Tap>

@@ -42,7 +42,10 @@ function reasonFor(trace, slot) {
 /** A service's route under its row. `chosen` is the index, in `poll`, of the bus whose times are listed. */
 export default function RouteView({ stop, row, service: { direction, timetables }, poll, chosen, live, reveal }) {
     const { routes, buses } = useBusesOnRoute(stop.code, row.serviceNo, poll);
-    const usual = useMemo(() => routes && traceService({ routes, stopCode: stop.code, direction }), [routes, stop.code, direction]);
+    const usual = useMemo(
+        () => routes && traceService({ routes, stopCode: stop.code, direction }),
+        [routes, stop.code, direction]
+    );
     if (!routes) return <Waiting />;
 
     const shown = row.slots.map((slot, place) => ({ ...buses[slot.index], slot, place }));
@@ -56,11 +59,16 @@ export default function RouteView({ stop, row, service: { direction, timetables 
                 <View style={styles.notes}>
                     <Hours timetables={timetables} />
                     {trace.laterTimes.length > 0 && (
-                        <Label kind='small' tone='muted'>{t('route.estimates', { place: t('route.places')[bus.place] })}</Label>
+                        <Label kind='small' tone='muted'>
+                            {t('route.estimates', { place: t('route.places')[bus.place] })}
+                        </Label>
                     )}
                     {reason && <Label kind='strong'>{t(`route.${reason}`)}</Label>}
                 </View>
-                <StarButton favourite={busFavourite(stop, row.serviceNo)} label={t('route.saveBus', { serviceNo: row.serviceNo })} />
+                <StarButton
+                    favourite={busFavourite(stop, row.serviceNo)}
+                    label={t('route.saveBus', { serviceNo: row.serviceNo })}
+                />
             </View>
             {trace.route && <RouteLine trace={trace} buses={shown} live={live} reveal={reveal} />}
         </View>
@@ -70,6 +78,13 @@ export default function RouteView({ stop, row, service: { direction, timetables 
 const styles = StyleSheet.create({
     route: { marginTop: -SPACE.row, marginBottom: SPACE.row },
     waiting: { gap: SPACE.row, padding: SPACE.card },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.row, paddingLeft: SPACE.block, paddingRight: 4, paddingVertical: 6 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.row,
+        paddingLeft: SPACE.block,
+        paddingRight: 4,
+        paddingVertical: 6
+    },
     notes: { flex: 1, gap: 2 }
 });

@@ -55,5 +55,14 @@ const useStyles = themed(colours => StyleSheet.create({
         borderRadius: RADIUS.round,
         backgroundColor: colours.row
     },
-    input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: SPACE.row, fontSize: 16, color: colours.text, outlineStyle: 'solid', outlineWidth: 0 }
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: 48,
+        paddingHorizontal: SPACE.row,
+        fontSize: 16,
+        color: colours.text,
+        outlineStyle: 'solid',
+        outlineWidth: 0
+    }
 }));

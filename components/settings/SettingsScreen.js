@@ -28,11 +28,18 @@ function TablesCard() {
 
     return (
         <Card>
-            <Label role='heading' kind='section'>{t('settings.tables')}</Label>
-            <Label tone='muted'>
-                {days === null ? t('settings.tablesMissing') : t('settings.tablesAge', { count: days })} {t('settings.tablesWeekly')}
+            <Label role='heading' kind='section'>
+                {t('settings.tables')}
             </Label>
-            {failed && <Label role='alert' tone='red'>{t('settings.tablesFailed')}</Label>}
+            <Label tone='muted'>
+                {days === null ? t('settings.tablesMissing') : t('settings.tablesAge', { count: days })}{' '}
+                {t('settings.tablesWeekly')}
+            </Label>
+            {failed && (
+                <Label role='alert' tone='red'>
+                    {t('settings.tablesFailed')}
+                </Label>
+            )}
             <DownloadProgress />
             <MainButton quiet label={t('settings.download')} onPress={refreshTables} />
         </Card>

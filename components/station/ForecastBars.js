@@ -23,17 +23,36 @@ export default function ForecastBars({ slots, quietest }) {
     const step = Math.min(WIDEST_SLOT, width / slots.length);
     const timeEvery = Math.ceil(TIME_WIDTH / step);
     const changes = slots.filter((slot, index) => slot.level !== slots[index - 1]?.level);
-    const spoken = joinSpoken(t('station.forecast'), ...changes.map(slot => `${clockTime(slot.start)} ${t(`station.level.${slot.level}`)}`));
+    const spoken = joinSpoken(
+        t('station.forecast'),
+        ...changes.map(slot => `${clockTime(slot.start)} ${t(`station.level.${slot.level}`)}`)
+    );
 
     return (
         <>
-            <View accessible role='img' aria-label={spoken} style={{ height: HEIGHT + AXIS }} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+            <View
+                accessible
+                role='img'
+                aria-label={spoken}
+                style={{ height: HEIGHT + AXIS }}
+                onLayout={event => setWidth(event.nativeEvent.layout.width)}
+            >
                 {width > 0 && (
                     <Svg width={width} height={HEIGHT + AXIS}>
                         {slots.map(({ start, level }, index) => (
                             <G key={start} x={index * step}>
                                 {start === quietest?.start && (
-                                    <Rect testID='quietest-slot' x={1} y={1} width={step - 2} height={HEIGHT} rx={4} fill={colours.greenFill} stroke={colours.text} strokeWidth={2} />
+                                    <Rect
+                                        testID='quietest-slot'
+                                        x={1}
+                                        y={1}
+                                        width={step - 2}
+                                        height={HEIGHT}
+                                        rx={4}
+                                        fill={colours.greenFill}
+                                        stroke={colours.text}
+                                        strokeWidth={2}
+                                    />
                                 )}
                                 <Rect
                                     testID='forecast-slot'
@@ -45,7 +64,9 @@ export default function ForecastBars({ slots, quietest }) {
                                     fill={colours[LEVELS[level]?.tone ?? 'outline']}
                                 />
                                 {index % timeEvery === 0 && index * step + TIME_WIDTH * 0.75 <= width && (
-                                    <Text y={HEIGHT + AXIS - 3} fontSize={11} fontFamily='sans-serif' fill={colours.muted}>{clockTime(start)}</Text>
+                                    <Text y={HEIGHT + AXIS - 3} fontSize={11} fontFamily='sans-serif' fill={colours.muted}>
+                                        {clockTime(start)}
+                                    </Text>
                                 )}
                             </G>
                         ))}
@@ -53,8 +74,11 @@ export default function ForecastBars({ slots, quietest }) {
                 )}
             </View>
             <Pills aria-hidden>
-                {['low', 'moderate', 'high'].filter(level => slots.some(slot => slot.level === level))
-                    .map(level => <LevelPill key={level} level={level} label={t(`station.level.${level}`)} />)}
+                {['low', 'moderate', 'high']
+                    .filter(level => slots.some(slot => slot.level === level))
+                    .map(level => (
+                        <LevelPill key={level} level={level} label={t(`station.level.${level}`)} />
+                    ))}
             </Pills>
         </>
     );

@@ -18,7 +18,9 @@ function Pane() {
     return (
         <Card style={styles.pane}>
             {!stopCode && <Message body={t('stop.pick')} />}
-            {stopCode && onScreen && <StopCard key={`${stopCode} ${params?.service}`} stopCode={stopCode} service={params?.service} onScreen />}
+            {stopCode && onScreen && (
+                <StopCard key={`${stopCode} ${params?.service}`} stopCode={stopCode} service={params?.service} onScreen />
+            )}
         </Card>
     );
 }
@@ -39,5 +41,12 @@ const styles = StyleSheet.create({
     panes: { flex: 1, flexDirection: 'row' },
     alone: { flex: 1 },
     list: { width: '46%', minWidth: WIDTH.listLeast + 2 * SPACE.block, maxWidth: WIDTH.listMost + 2 * SPACE.block },
-    pane: { flex: 1, overflow: 'hidden', marginRight: SPACE.block, marginBottom: SPACE.block, paddingHorizontal: 0, paddingBottom: 0 }
+    pane: {
+        flex: 1,
+        overflow: 'hidden',
+        marginRight: SPACE.block,
+        marginBottom: SPACE.block,
+        paddingHorizontal: 0,
+        paddingBottom: 0
+    }
 });

@@ -40,7 +40,12 @@ function Departure({ slot, live }) {
 
     return (
         <>
-            <Label kind='minutes' tone={tone} maxFontSizeMultiplier={LARGEST_TEXT} style={[styles.time, !monitored && styles.scheduled]}>
+            <Label
+                kind='minutes'
+                tone={tone}
+                maxFontSizeMultiplier={LARGEST_TEXT}
+                style={[styles.time, !monitored && styles.scheduled]}
+            >
                 {minutes === 0 ? t('arriving') : minutes}
                 {minutes > 0 && <Label kind='tiny' tone={tone}>{` ${t('minutesUnit')}`}</Label>}
             </Label>

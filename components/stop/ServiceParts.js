@@ -1,12 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import Departure, { Columns } from './Departure';
 import { addFavourite } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
-import { rowNotes } from '../../includes/text/phrases';
+import { rowNotes, spokenBus, spokenRow } from '../../includes/text/phrases';
+import { useRowStyles } from '../common/FilledRow';
 import Label from '../common/Label';
 
 /** Until a reply has come, a row with no times has nothing to explain. */
 export const isAwaited = source => source === 'loading' || source === 'stored';
+
+export const hasColumns = (row, source) => row.slots.length > 0 || isAwaited(source);
+
+export const spokenService = (row, source) =>
+    (row.slots.length === 0 && isAwaited(source) ? spokenBus(row) : spokenRow(row, source === 'live'));
 
 export const busFavourite = (stop, serviceNo) => ({ kind: 'service', stopCode: stop.code, serviceNo, name: stop.description });
 
@@ -41,6 +48,19 @@ export function ServiceNote({ row }) {
             <Label kind='strong' tone='muted'>{note}</Label>
             {detail && <Label kind='small' tone='muted'>{detail}</Label>}
         </View>
+    );
+}
+
+/** A row's name and its three buses, with nothing in them to tap. */
+export function ServiceTimes({ row, source }) {
+    const live = source === 'live';
+    const drawBus = slot => <View testID='departure'><Departure slot={slot} live={live} /></View>;
+
+    return (
+        <>
+            <View style={useRowStyles().name}><ServiceName row={row} live={live} /></View>
+            {hasColumns(row, source) ? <Columns slots={row.slots}>{drawBus}</Columns> : <ServiceNote row={row} />}
+        </>
     );
 }
 

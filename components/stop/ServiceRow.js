@@ -2,10 +2,10 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Departure, { Caption, Columns } from './Departure';
-import { busFavourite, isAwaited, saveOnLongPress, ServiceName, ServiceNote } from './ServiceParts';
+import { busFavourite, hasColumns, saveOnLongPress, ServiceName, ServiceNote, spokenService } from './ServiceParts';
 import { useIsFavourite } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
-import { joinSpoken, spokenBus, spokenMinutes, spokenRow, spokenSlot } from '../../includes/text/phrases';
+import { joinSpoken, spokenBus, spokenMinutes, spokenSlot } from '../../includes/text/phrases';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import { useRowStyles } from '../common/FilledRow';
 import Icon from '../common/Icon';
@@ -60,7 +60,6 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
     const saved = useIsFavourite(busFavourite(stop, row.serviceNo));
     const saving = useMemo(() => saveOnLongPress(stop, row.serviceNo), [stop, row.serviceNo]);
     const live = source === 'live';
-    const awaited = row.slots.length === 0 && isAwaited(source);
 
     const drawBus = slot => (
         <Bus
@@ -79,7 +78,7 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
     return (
         <View ref={ref} testID='service-row' style={[rowStyles.row, !live && rowStyles.greyed, styles.row]}>
             <Tap
-                aria-label={awaited ? spokenBus(row) : spokenRow(row, live)}
+                aria-label={spokenService(row, source)}
                 aria-expanded={open}
                 accessibilityHint={t('route.open')}
                 onPress={() => onToggle(row.key)}
@@ -92,8 +91,17 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
                     {saved && <Icon name='star' size={16} tone='accent' />}
                 </View>
             </Tap>
-            {row.slots.length > 0 || awaited ? <Columns slots={row.slots}>{drawBus}</Columns> : (
-                <Tap accessible={false} role={undefined} tabIndex={-1} onPress={() => onToggle(row.key)} style={styles.note} {...saving}>
+            {hasColumns(row, source) ? (
+                <Columns slots={row.slots}>{drawBus}</Columns>
+            ) : (
+                <Tap
+                    accessible={false}
+                    role={undefined}
+                    tabIndex={-1}
+                    onPress={() => onToggle(row.key)}
+                    style={styles.note}
+                    {...saving}
+                >
                     <ServiceNote row={row} />
                 </Tap>
             )}
@@ -109,7 +117,14 @@ const useStyles = themed(colours => StyleSheet.create({
     marks: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginLeft: -4 },
     departure: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingBottom: 4, borderRadius: RADIUS.pill },
     chosen: { backgroundColor: colours.card },
-    vehicle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 2, marginTop: 2 },
+    vehicle: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'center',
+        columnGap: 2,
+        marginTop: 2
+    },
     bell: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
     note: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 210, minHeight: TOUCH_TARGET, paddingBottom: 6 }
 }));

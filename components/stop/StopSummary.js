@@ -30,22 +30,40 @@ function StopSummary({ stop, detail, onScreen, ...props }) {
     return (
         <FilledRow
             greyed={!live && source !== 'loading'}
-            aria-label={joinSpoken(stop.description, where, about, note, ...buses.flatMap(bus => [spokenBus(bus), spokenSlot(bus)]))}
+            aria-label={joinSpoken(
+                stop.description,
+                where,
+                about,
+                note,
+                ...buses.flatMap(bus => [spokenBus(bus), spokenSlot(bus)])
+            )}
             onPress={() => openStop(stop.code)}
             {...props}
         >
             <View style={styles.heading}>
-                <Label kind='section' style={styles.title}>{stop.description}</Label>
-                <Label kind='small' tone='muted'>{where}</Label>
+                <Label kind='section' style={styles.title}>
+                    {stop.description}
+                </Label>
+                <Label kind='small' tone='muted'>
+                    {where}
+                </Label>
             </View>
             <View style={rowStyles.name}>
-                <Label kind='small' tone='muted' numberOfLines={4}>{about}</Label>
+                <Label kind='small' tone='muted' numberOfLines={4}>
+                    {about}
+                </Label>
             </View>
-            {note ? <Label tone='muted' style={styles.note}>{note}</Label> : (
+            {note ? (
+                <Label tone='muted' style={styles.note}>
+                    {note}
+                </Label>
+            ) : (
                 <Columns slots={buses}>
                     {bus => (
                         <>
-                            <Label kind='strong' tone={live ? 'muted' : 'offline'} style={styles.service}>{bus.serviceNo}</Label>
+                            <Label kind='strong' tone={live ? 'muted' : 'offline'} style={styles.service}>
+                                {bus.serviceNo}
+                            </Label>
                             <Departure slot={{ ...bus, visit: null, otherDestination: '' }} live={live} />
                         </>
                     )}

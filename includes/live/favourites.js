@@ -30,7 +30,8 @@ async function store(writing) {
     }
 }
 
-export const favouriteLabel = ({ kind, serviceNo, name }) => (kind === 'service' ? t('favourites.bus', { serviceNo, name }) : name);
+export const favouriteLabel = ({ kind, serviceNo, name }) =>
+    kind === 'service' ? t('favourites.bus', { serviceNo, name }) : name;
 
 export async function removeFavourite(favourite) {
     if (!await store(deleteFavourite(favourite.id))) return;

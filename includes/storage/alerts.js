@@ -1,7 +1,17 @@
 import { openRiderDatabase } from './riderDatabase';
 import { STATES } from '../rules/alerts/states';
 
-const COLUMNS = ['id', 'stopCode', 'serviceNo', 'targetArrival', 'leadMin', 'state', 'deviceToken', 'liveActivityId', 'createdAt'];
+const COLUMNS = [
+    'id',
+    'stopCode',
+    'serviceNo',
+    'targetArrival',
+    'leadMin',
+    'state',
+    'deviceToken',
+    'liveActivityId',
+    'createdAt'
+];
 const KEPT_WHEN_FINISHED = 20;
 
 const marks = values => values.map(() => '?').join(', ');

@@ -43,7 +43,10 @@ export async function discardTransitDatabase() {
 export async function readRecords(fields, source, ...params) {
     const database = await openTransitDatabase();
     const pairs = Object.entries(fields).map(([name, expression]) => `'${name}', ${expression}`).join();
-    const { records } = await database.getFirstAsync(`SELECT json_group_array(json_object(${pairs})) AS records ${source}`, params);
+    const { records } = await database.getFirstAsync(
+        `SELECT json_group_array(json_object(${pairs})) AS records ${source}`,
+        params
+    );
 
     return JSON.parse(records);
 }

@@ -17,7 +17,8 @@ const firstBusText = ({ at, today }) =>
 
 export const visitText = visit => t(`visit.${[1, 2, 3].includes(visit) ? visit : 'later'}`, { visit });
 
-export const spokenBus = ({ serviceNo, destination }) => t(destination ? 'spoken.busTo' : 'spoken.bus', { serviceNo, destination });
+export const spokenBus = ({ serviceNo, destination }) =>
+    t(destination ? 'spoken.busTo' : 'spoken.bus', { serviceNo, destination });
 
 export const spokenMinutes = minutes => t('spoken.minutes', { count: minutes });
 

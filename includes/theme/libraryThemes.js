@@ -4,7 +4,11 @@ import { PALETTES } from './palette';
 export function navigationTheme(base, scheme) {
     const { accent, background, card, text, row } = PALETTES[scheme];
 
-    return { ...base, dark: scheme === 'dark', colors: { primary: accent, background, card, text, border: row, notification: accent } };
+    return {
+        ...base,
+        dark: scheme === 'dark',
+        colors: { primary: accent, background, card, text, border: row, notification: accent }
+    };
 }
 
 /** Our tokens over one of Paper's themes. */

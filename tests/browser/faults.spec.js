@@ -1,5 +1,5 @@
-import { seededRandom } from '../../tools/seededRandom';
 import { CITY_HALL, expect, STOP, test } from './app';
+import { seededRandom } from '../../tools/seededRandom';
 
 const PIECES = ['%', '%E0%A4', '%00', '..', '/', '?screen=x', '?service=1&service=2', '?state=x', '#', '🚌', '<b>', '__proto__', 'x'.repeat(3000)];
 

@@ -1,5 +1,5 @@
-import { SAMPLE_NETWORK } from '../../tools/stand-in/sampleNetwork';
 import { expect, service, STOP, test } from './app';
+import { SAMPLE_NETWORK } from '../../tools/stand-in/sampleNetwork';
 
 const EMPTY = 'Star a stop or long-press a bus to save it.';
 

@@ -97,7 +97,7 @@ function mockPhone() {
 }
 
 /** Ends the app that is running, and loads its code afresh without starting it. */
-export async function reload() {
+async function reload() {
     kill();
     await wait(0);
     // Clearing Jest's timers also puts its clock back.
@@ -168,7 +168,7 @@ export function look(stopCode = HOME) {
     return { ...polls, source: sourceOf(polls, now), rows, age: trueNow() - polls.board?.receivedAt };
 }
 
-export const rowsOf = (file, table) => sqlite.disk.files.get(file).exec(`SELECT * FROM ${table}`)[0]?.values ?? [];
+const rowsOf = (file, table) => sqlite.disk.files.get(file).exec(`SELECT * FROM ${table}`)[0]?.values ?? [];
 export const storedTables = () => ['stops', 'services', 'routeStops'].map(table => rowsOf('transit.db', table));
 export const storedRiderData = () => ({ favourites: rowsOf('rider.db', 'favourites'), alerts: rowsOf('rider.db', 'alerts') });
 

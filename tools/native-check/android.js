@@ -37,9 +37,16 @@ export async function checkAndroid(folder, config, settings) {
 
     for (const name of ['SmallWidget', 'MediumWidget']) {
         fs.accessSync(main(`java/${config.android.package.replaceAll('.', '/')}/widget/${name}.java`));
-        assert.match(fs.readFileSync(main(`res/xml/widgetprovider_${name.toLowerCase()}.xml`), 'utf8'), /updatePeriodMillis="1800000"/);
+        assert.match(
+            fs.readFileSync(main(`res/xml/widgetprovider_${name.toLowerCase()}.xml`), 'utf8'),
+            /updatePeriodMillis="1800000"/
+        );
     }
-    for (const image of ['drawable-xxhdpi/notification_icon.png', 'drawable-night-xxhdpi/splashscreen_logo.png', 'mipmap-xxhdpi/ic_launcher_monochrome.webp']) {
+    for (const image of [
+        'drawable-xxhdpi/notification_icon.png',
+        'drawable-night-xxhdpi/splashscreen_logo.png',
+        'mipmap-xxhdpi/ic_launcher_monochrome.webp'
+    ]) {
         fs.accessSync(main(`res/${image}`));
     }
 }

@@ -35,9 +35,14 @@ const MAVEN = { ...Object.fromEntries(MAVEN_WITHOUT_PERMISSIONS.map(name => [nam
 
 /** The android/ folder of every library that Gradle would link. */
 function linkedFolders(root) {
-    const autolinking = command => JSON.parse(
-        execFileSync(process.execPath, [require.resolve('expo/bin/autolinking'), command, '--platform', 'android', '--json'], { cwd: root })
-    );
+    const autolinking = command =>
+        JSON.parse(
+            execFileSync(
+                process.execPath,
+                [require.resolve('expo/bin/autolinking'), command, '--platform', 'android', '--json'],
+                { cwd: root }
+            )
+        );
 
     return new Set([
         ...autolinking('resolve').modules.flatMap(module => module.projects.map(project => project.sourceDir)),
@@ -61,7 +66,10 @@ async function permissionsOf(folder) {
     ));
 
     return [
-        ...manifests.flatMap(({ manifest }) => [...namesOf(manifest['uses-permission']), ...namesOf(manifest['uses-permission-sdk-23'])]),
+        ...manifests.flatMap(({ manifest }) => [
+            ...namesOf(manifest['uses-permission']),
+            ...namesOf(manifest['uses-permission-sdk-23'])
+        ]),
         ...fromMaven
     ];
 }

@@ -13,7 +13,11 @@ import { checkSwift } from './swift';
 const ROOT = path.join(__dirname, '../..');
 const SOURCES = ['app.config.js', 'package.json', 'assets', 'includes', 'plugins', 'targets'];
 const NO_SETTINGS = { APPLE_TEAM_ID: '', GOOGLE_MAPS_API_KEY: '', EXPO_PUBLIC_DATAMALL_KEY: '' };
-const ALL_SETTINGS = { APPLE_TEAM_ID: 'TEAM012345', GOOGLE_MAPS_API_KEY: 'made-up-maps-key', EXPO_PUBLIC_DATAMALL_KEY: 'made-up-lta-key' };
+const ALL_SETTINGS = {
+    APPLE_TEAM_ID: 'TEAM012345',
+    GOOGLE_MAPS_API_KEY: 'made-up-maps-key',
+    EXPO_PUBLIC_DATAMALL_KEY: 'made-up-lta-key'
+};
 
 async function check(name, body) {
     try {
@@ -35,7 +39,8 @@ function checkPublicConfig(config, settings) {
 async function checkProjects(label, settings) {
     const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'native-check-'));
     const env = { ...process.env, ...settings, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    const expo = (...args) => execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], { cwd: folder, env, stdio: 'pipe' });
+    const expo = (...args) =>
+        execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], { cwd: folder, env, stdio: 'pipe' });
 
     try {
         for (const source of SOURCES) fs.cpSync(path.join(ROOT, source), path.join(folder, source), { recursive: true });

@@ -14,7 +14,11 @@ const JSON_TYPES = { Bool: 'boolean', Date: 'number', String: 'string' };
 
 /** Entries in every state, with every load, as they reach the Swift. */
 function writtenEntries() {
-    const departures = ['SEA', 'SDA', 'LSD', null].map((load, index) => ({ estimatedArrival: index * 6 * MINUTE, load, monitored: index > 0 }));
+    const departures = ['SEA', 'SDA', 'LSD', null].map((load, index) => ({
+        estimatedArrival: index * 6 * MINUTE,
+        load,
+        monitored: index > 0
+    }));
     const snapshotOf = rows => makeSnapshot({
         stop: { code: '83139', description: 'A stop' }, distanceM: null, rows, receivedAt: 0, sample: true, clockOffset: 0
     });
@@ -32,7 +36,8 @@ export function colourNames() {
 
 /** The fields of each Decodable struct: `{ Bus: { time: 'String', … }, … }`. */
 function decodableStructs(root) {
-    const isDecodable = node => node.namedChildren.some(child => child.type === 'inheritance_specifier' && child.text === 'Decodable');
+    const isDecodable = node =>
+        node.namedChildren.some(child => child.type === 'inheritance_specifier' && child.text === 'Decodable');
     const fieldsOf = node => node.descendantsOfType('property_declaration').map(field => (
         [field.childForFieldName('name').text, field.descendantsOfType('type_annotation')[0].lastNamedChild.text]
     ));
@@ -69,5 +74,6 @@ export async function checkSwift(folder) {
     // Before the app has run, JavaScript has written nothing, so the Swift has its own copy of these.
     const { title, link, notice } = describeWidget(null, widgetAt(null, 0));
 
-    for (const text of [title, link, notice, t('widget.description')]) assert(source.includes(`"${text}"`), `The Swift lacks "${text}".`);
+    for (const text of [title, link, notice, t('widget.description')])
+        assert(source.includes(`"${text}"`), `The Swift lacks "${text}".`);
 }

@@ -16,7 +16,8 @@ function arrivals({ network, replay, switches, scriptSetAt }, { BusStopCode = ''
 function bodyOf(state, path, query, now) {
     if (path === '/v3/BusArrival') return arrivals(state, query, now);
     if (path === '/PCDRealTime') return { value: state.replay('live', query.TrainLine, now) ?? liveCrowd(query.TrainLine, now) };
-    if (path === '/PCDForecast') return { value: state.replay('forecast', query.TrainLine, now) ?? crowdForecast(query.TrainLine, now) };
+    if (path === '/PCDForecast')
+        return { value: state.replay('forecast', query.TrainLine, now) ?? crowdForecast(query.TrainLine, now) };
 
     const skip = Math.max(0, Number.parseInt(query.$skip, 10) || 0);
 

@@ -15,7 +15,8 @@ export async function startDataSource({ projectRoot, mode, env, port, tables, up
     const key = readKey(settings.EXPO_PUBLIC_DATAMALL_KEY ?? '');
 
     // Expo Go reaches the stand-in over the LAN.
-    const startOn = at => (key ? startForwarder({ key, upstream, port: at }) : startStandIn({ tables, host: '0.0.0.0', port: at }));
+    const startOn = at =>
+        key ? startForwarder({ key, upstream, port: at }) : startStandIn({ tables, host: '0.0.0.0', port: at });
     const server = await startOn(port).catch(error => (error.code === 'EADDRINUSE' ? startOn(0) : Promise.reject(error)));
 
     return {

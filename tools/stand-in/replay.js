@@ -16,10 +16,16 @@ function readRecording(record) {
 
     // A reply that does not say when it was recorded is taken to be from a minute before its first bus.
     if (Array.isArray(Services)) {
-        return [`arrivals ${BusStopCode}`, now => shift(Services, now - (recordedAt || Math.min(...instantsIn(Services)) - MINUTE))];
+        return [
+            `arrivals ${BusStopCode}`,
+            now => shift(Services, now - (recordedAt || Math.min(...instantsIn(Services)) - MINUTE))
+        ];
     }
     if (value?.[0]?.Station) {
-        return [`live ${lineAmong(value)}`, now => shift(value, now - (recordedAt || Math.max(...instantsIn(value)) + PUBLISHED_AFTER))];
+        return [
+            `live ${lineAmong(value)}`,
+            now => shift(value, now - (recordedAt || Math.max(...instantsIn(value)) + PUBLISHED_AFTER))
+        ];
     }
     if (value?.[0]?.Stations) {
         return [`forecast ${lineAmong(value[0].Stations)}`, now => shift(value, startOfDay(now) - Date.parse(value[0].Date))];
@@ -30,12 +36,17 @@ function readRecording(record) {
 
 /** Reads files of recorded replies. The result gives a stop's or a line's rows as if recorded `now`, or undefined. */
 export function loadReplay(files) {
-    const recordings = new Map(files.flatMap(file => (file.endsWith('.jsonl') ? readJsonLines(file) : [readJson(file)]).map(record => {
-        const recording = readRecording(record);
-        if (!recording) throw new Error(`${file} holds something other than a BusArrival, PCDRealTime or PCDForecast reply.`);
+    const recordings = new Map(
+        files.flatMap(file =>
+            (file.endsWith('.jsonl') ? readJsonLines(file) : [readJson(file)]).map(record => {
+                const recording = readRecording(record);
+                if (!recording)
+                    throw new Error(`${file} holds something other than a BusArrival, PCDRealTime or PCDForecast reply.`);
 
-        return recording;
-    })));
+                return recording;
+            })
+        )
+    );
 
     return (kind, code, now) => recordings.get(`${kind} ${code}`)?.(now);
 }

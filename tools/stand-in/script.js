@@ -29,7 +29,16 @@ export function scriptedServices(network, stopCode, services, setAt, now) {
             const position = monitored && approach(served, network.stopsByCode.get(stopCode), visit, Math.max(0, arrival - now));
 
             return {
-                arrival, monitored, visit, originCode, destinationCode, load: 'SEA', type: 'SD', wheelchair: true, ...position, ...stated
+                arrival,
+                monitored,
+                visit,
+                originCode,
+                destinationCode,
+                load: 'SEA',
+                type: 'SD',
+                wheelchair: true,
+                ...position,
+                ...stated
             };
         }));
     });

@@ -6,7 +6,9 @@ export const FAILURES = {
     timeout: null,
     quota: {
         status: 500,
-        body: { fault: { faultstring: 'Rate limit quota violation.', detail: { errorcode: 'policies.ratelimit.QuotaViolation' } } }
+        body: {
+            fault: { faultstring: 'Rate limit quota violation.', detail: { errorcode: 'policies.ratelimit.QuotaViolation' } }
+        }
     },
     401: refusal(401, 'Unauthorized'),
     503: refusal(503, 'Service Unavailable'),
@@ -46,7 +48,8 @@ export function checkSwitches(changes) {
     if (!isObject(changes)) throw new Error('Switches must be an object.');
 
     return Object.fromEntries(Object.entries(changes).map(([name, value]) => {
-        if (!Object.hasOwn(SWITCHES, name)) throw new Error(`There is no switch "${name}". Use ${Object.keys(SWITCHES).join(', ')}.`);
+        if (!Object.hasOwn(SWITCHES, name))
+            throw new Error(`There is no switch "${name}". Use ${Object.keys(SWITCHES).join(', ')}.`);
 
         const [usual, isValid, expected] = SWITCHES[name];
         if (value === null || value === undefined) return [name, usual];

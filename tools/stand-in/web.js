@@ -10,13 +10,17 @@ const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** A request handler for a web export: its files, and its one page at every address that names no file. */
 export function serveWeb(folder) {
-    if (!fs.existsSync(path.join(folder, 'index.html'))) throw new Error(`${folder} has no index.html. Run npm run build:web first.`);
+    if (!fs.existsSync(path.join(folder, 'index.html')))
+        throw new Error(`${folder} has no index.html. Run npm run build:web first.`);
 
     const compress = compression();
     const serveFile = serveStatic(folder, {
         redirect: false,
-        setHeaders: (response, file) => response
-            .setHeader('Cache-Control', HASHED_NAME.test(path.basename(file)) ? 'public, max-age=31536000, immutable' : 'no-cache')
+        setHeaders: (response, file) =>
+            response.setHeader(
+                'Cache-Control',
+                HASHED_NAME.test(path.basename(file)) ? 'public, max-age=31536000, immutable' : 'no-cache'
+            )
     });
 
     return (request, response) => {

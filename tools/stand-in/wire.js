@@ -6,7 +6,8 @@ const UNUSED_SLOT = {
 };
 
 /** An instant as DataMall writes it: whole seconds on Singapore's clock. */
-export const writeInstant = instant => `${new Date(Math.ceil(instant / SECOND) * SECOND + 8 * HOUR).toISOString().slice(0, 19)}+08:00`;
+export const writeInstant = instant =>
+    `${new Date(Math.ceil(instant / SECOND) * SECOND + 8 * HOUR).toISOString().slice(0, 19)}+08:00`;
 
 const writeDegrees = degrees => (degrees ? degrees.toFixed(7) : '0.0');
 

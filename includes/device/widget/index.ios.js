@@ -12,6 +12,9 @@ export function registerWidget() {}
 export async function showInWidget(snapshot) {
     if (!hasWidget) return;
 
-    new ExtensionStorage(Constants.expoConfig.extra.appGroup).set('timeline', JSON.stringify(timelineEntries(snapshot, Date.now())));
+    new ExtensionStorage(Constants.expoConfig.extra.appGroup).set(
+        'timeline',
+        JSON.stringify(timelineEntries(snapshot, Date.now()))
+    );
     ExtensionStorage.reloadWidget();
 }

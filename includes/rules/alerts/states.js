@@ -88,10 +88,12 @@ export function afterAbsence(alert, { serviceListed }, now) {
     if (alert.ended || alert.gone) return alert;
     // A service that vanished while the bus was far off has not brought it just because its old time draws near.
     const mayHaveCome = alert.missedPolls === 0 || alert.state === 'arrived';
-    if (mayHaveCome && minutesLeft(alert, now) <= NEAR_MINUTES) return { ...alert, state: 'arrived', gone: true, stopsAway: null };
+    if (mayHaveCome && minutesLeft(alert, now) <= NEAR_MINUTES)
+        return { ...alert, state: 'arrived', gone: true, stopsAway: null };
 
     const missedPolls = serviceListed ? 0 : alert.missedPolls + 1;
-    if (missedPolls >= MOST_MISSED_POLLS && alert.state !== 'arrived') return { ...alert, missedPolls, state: 'expired', ended: true };
+    if (missedPolls >= MOST_MISSED_POLLS && alert.state !== 'arrived')
+        return { ...alert, missedPolls, state: 'expired', ended: true };
 
     return missedPolls === alert.missedPolls ? alert : { ...alert, missedPolls };
 }

@@ -6,8 +6,8 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 import App from '../../../App';
-import { toRegion } from '../../../includes/rules/mapView';
 import { DATAMALL_URL } from '../../../includes/rules/connection';
+import { toRegion } from '../../../includes/rules/mapView';
 import { dataMall, KEY, resetDataMall, setSwitches } from '../../support/fakeDataMall';
 import { resetCentre } from '../../support/fakeNotificationCentre';
 import { disk } from '../../support/fakeSqlite';
@@ -23,7 +23,10 @@ jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null),
 jest.mock('expo-location', () => ({
     Accuracy: { High: 4 },
     getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
-    getLastKnownPositionAsync: async () => ({ coords: { latitude: 1.2932, longitude: 103.8521, accuracy: 300 }, timestamp: Date.now() }),
+    getLastKnownPositionAsync: async () => ({
+        coords: { latitude: 1.2932, longitude: 103.8521, accuracy: 300 },
+        timestamp: Date.now()
+    }),
     watchPositionAsync: jest.fn(async () => ({ remove() {} })),
     watchHeadingAsync: jest.fn(async () => ({ remove() {} }))
 }));
@@ -47,7 +50,9 @@ async function press(target) {
 
 const button = name => screen.getByRole('button', { name });
 const marker = name => screen.UNSAFE_getAllByType('Marker').find(({ props }) => name.test(props.accessibilityLabel));
-const fillsOf = node => [...new Set(node.findAll(({ props }) => /^#/.test(props.fill?.toString())).map(({ props }) => props.fill))];
+const fillsOf = node => [
+    ...new Set(node.findAll(({ props }) => /^#/.test(props.fill?.toString())).map(({ props }) => props.fill))
+];
 
 test(`Check 9, M6: on ${Platform.OS}, a build goes from its key to times, a route, an alert, the map and favourites`, async () => {
     await disk.engine;
