@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred } from './deferred';
@@ -12,12 +12,19 @@ const KeyScreen = deferred('KeyScreen');
 
 /** Shows the app, or the one thing that stands in its way. */
 export default function StartGate({ children }) {
-    // Drawn in a turn of its own, so a reply that came while the code was loading is in the very first frame.
-    const ready = useDeferredValue(useLaunch(launch => launch.ready), false);
+    const ready = useLaunch(launch => launch.ready);
+    const [waited, setWaited] = useState(false);
     const needsKey = useConnection(connection => connection.needsKey);
     const inOtherTab = useNotices(notices => notices.storage === 'otherTab');
 
-    if (!ready) return null;
+    // One turn's wait lets a reply that came while the code was loading into the very first frame.
+    useEffect(() => {
+        const timer = setTimeout(() => setWaited(true));
+
+        return () => clearTimeout(timer);
+    }, []);
+
+    if (!ready || !waited) return null;
     if (inOtherTab) {
         return (
             <View style={styles.centred}>

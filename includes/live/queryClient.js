@@ -1,4 +1,4 @@
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { isForeground, onForegroundChange } from './foreground';
 import { MINUTE, SECOND } from '../rules/time';
@@ -10,6 +10,8 @@ export const queryClient = new QueryClient({
 
 /** react-query knows nothing of the app leaving the screen until it is told. */
 export function startQueries() {
+    // With the default, a timer, new times would wait behind rows that are being drawn out of view.
+    notifyManager.setScheduler(callback => Promise.resolve().then(callback));
     focusManager.setFocused(isForeground());
     onForegroundChange(inView => focusManager.setFocused(inView));
     queryClient.mount();
