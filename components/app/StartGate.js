@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred } from './deferred';
-import { useSource } from '../../includes/live/arrivals';
 import { useConnection } from '../../includes/live/connection';
 import { useLaunch } from '../../includes/live/launch';
 import { useNotices } from '../../includes/live/notices';
@@ -10,24 +9,22 @@ import { t } from '../../includes/text';
 import Message from '../common/Message';
 
 const KeyScreen = deferred('KeyScreen');
-const WAIT_FOR_REPLY = 100;
 
 /** Shows the app, or the one thing that stands in its way. */
 export default function StartGate({ children }) {
     const ready = useLaunch(launch => launch.ready);
-    const replied = useSource(({ source }) => source !== null);
     const [waited, setWaited] = useState(false);
     const needsKey = useConnection(connection => connection.needsKey);
     const inOtherTab = useNotices(notices => notices.storage === 'otherTab');
 
-    // The first reply is often about to come, and drawing stored times just before it would hold up the live ones.
+    // One turn's wait lets a reply that came while the code was loading into the very first frame.
     useEffect(() => {
-        const timer = setTimeout(() => setWaited(true), WAIT_FOR_REPLY);
+        const timer = setTimeout(() => setWaited(true));
 
         return () => clearTimeout(timer);
     }, []);
 
-    if (!ready || !(waited || replied)) return null;
+    if (!ready || !waited) return null;
     if (inOtherTab) {
         return (
             <View style={styles.centred}>
