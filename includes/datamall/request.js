@@ -47,6 +47,8 @@ export async function request(path, params, timeout = TIMEOUT) {
             params,
             headers: { Accept: 'application/json', ...(connection.key && { AccountKey: connection.key }) },
             responseType: 'text',
+            // Otherwise a browser holds the request back until it has looked for a cookie.
+            withXSRFToken: false,
             signal: stopper.signal,
             onDownloadProgress: ({ loaded, total }) => Math.max(loaded, total ?? 0) > LARGEST_REPLY && stopper.abort()
         });

@@ -97,14 +97,29 @@ test('the map, drag, chart and search code and the icon font load only after the
     }));
     expect(deferredAt).toBeGreaterThan(timesAt);
 
-    const scripts = await page.evaluate(() => Promise.all([/index-/, /deferredParts-/].map(async pattern => {
-        const { name } = performance.getEntriesByType('resource').find(entry => pattern.test(entry.name));
+    const scripts = await page.evaluate(() => Promise.all([false, true].map(async later => {
+        const names = performance.getEntriesByType('resource').map(({ name }) => name)
+            .filter(name => name.endsWith('.js') && name.includes('deferredParts') === later);
 
-        return (await fetch(name)).text();
+        return (await Promise.all(names.map(async name => (await fetch(name)).text()))).join();
     })));
     for (const trace of ['forecast-slot', 'wlands', 'dragActivationDelay', "'map.zoomIn'"]) {
         expect(scripts.map(script => script.includes(trace)), trace).toEqual([false, true]);
     }
+});
+
+test('reopening asks for the nearest stop before the screens have loaded, and waits for no cookie', async ({ app, page }) => {
+    await app.open();
+    await page.waitForFunction(() => localStorage.lastView?.includes('receivedAt'));
+    await page.addInitScript(() => {
+        window.cookieStore.get = () => new Promise(() => {});
+    });
+    await page.route(/\/App-\w+\.js/, () => {});
+
+    const asked = page.waitForRequest(/BusArrival/);
+    await page.reload({ waitUntil: 'commit' });
+    await asked;
+    await expect(page.locator('#root')).toBeEmpty();
 });
 
 test.describe('on the real tables', () => {
