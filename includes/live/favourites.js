@@ -33,23 +33,27 @@ async function store(writing) {
 export const favouriteLabel = ({ kind, serviceNo, name }) =>
     kind === 'service' ? t('favourites.bus', { serviceNo, name }) : name;
 
+async function insertIfRoom(favourite) {
+    if (useFavourites.getState().list.length < MOST_FAVOURITES) return store(insertFavourite(favourite));
+    showToast(t('favourites.limit', { count: MOST_FAVOURITES }));
+
+    return false;
+}
+
 export async function removeFavourite(favourite) {
     if (!await store(deleteFavourite(favourite.id))) return;
 
-    const undo = { label: t('favourites.undo'), run: () => store(insertFavourite(favourite)) };
+    const undo = { label: t('favourites.undo'), run: () => insertIfRoom(favourite) };
     showToast(t('favourites.removed', { label: favouriteLabel(favourite) }), undo);
 }
 
 /** Saves `{kind, name}` with its `stopCode`, `serviceNo` or `stationCode`. A duplicate is refused, and stays saved. */
 export async function addFavourite(wanted) {
-    const { list } = useFavourites.getState();
-    const saved = findFavourite(list, wanted);
+    const saved = findFavourite(useFavourites.getState().list, wanted);
 
     if (saved) {
         showToast(t('favourites.already'), { label: t('favourites.remove'), run: () => removeFavourite(saved) });
-    } else if (list.length >= MOST_FAVOURITES) {
-        showToast(t('favourites.limit', { count: MOST_FAVOURITES }));
-    } else if (await store(insertFavourite({ ...wanted, id: randomUUID(), createdAt: now() }))) {
+    } else if (await insertIfRoom({ ...wanted, id: randomUUID(), createdAt: now() })) {
         showToast(t('favourites.saved', { label: favouriteLabel(wanted) }));
     }
 }

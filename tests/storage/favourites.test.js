@@ -45,12 +45,16 @@ test('undo puts a favourite back in its place, once', async () => {
     expect(list()).toEqual(before);
 });
 
-test('one past the limit is refused with a message', async () => {
+test('one past the limit is refused with a message, whether it is new or put back', async () => {
     for (let index = list().length; index < MOST_FAVOURITES - 1; index++) {
         await app('storage/favourites').insertFavourite({ ...stopNumber(index), id: String(index), createdAt: 0 });
     }
+    await favourites().addFavourite(stopNumber('removed'));
+    await favourites().removeFavourite(list().at(-1));
+    const undo = phone.toasts.at(-1).action;
     await favourites().addFavourite(stopNumber('last'));
     await favourites().addFavourite(stopNumber('too many'));
+    await undo.run();
 
     expect([storedRiderData().favourites.length, list().at(-1).stopCode]).toEqual([MOST_FAVOURITES, 'last']);
     expect(toastTexts().at(-1)).toContain(String(MOST_FAVOURITES));
