@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,14 +12,13 @@ import { openSearch } from '../app/actions';
 import Banner from '../common/Banner';
 import Label from '../common/Label';
 import { useOnScreen } from '../common/onScreen';
+import StopList from '../common/StopList';
 import { useAfterFirstFrame } from '../common/useAfterFirstFrame';
 import { useViewable } from '../common/useViewable';
 import StationSummary from '../station/StationSummary';
 import StopSummary from '../stop/StopSummary';
 
 const STATIONS_WITHIN = 1000;
-// The list would otherwise follow a row that moves down when the rider walks.
-const STAY_AT_TOP = { disabled: true };
 
 function listItems({ around: [nearest, ...others], centre, isPlace }) {
     const section = (title, items) => (items.length > 0 ? [{ type: 'title', key: title, title }, ...items] : []);
@@ -67,13 +65,12 @@ export default function NearbyList({ refreshing, onRefresh }) {
     const [viewable, onViewableItemsChanged] = useViewable();
 
     return (
-        <FlashList
+        <StopList
             data={drawn}
             keyExtractor={keyOf}
             getItemType={typeOf}
             renderItem={({ item }) => <View style={styles.item}>{DRAW[item.type](item, focused && viewable.has(item.key))}</View>}
             onViewableItemsChanged={onViewableItemsChanged}
-            maintainVisibleContentPosition={STAY_AT_TOP}
             refreshing={refreshing}
             onRefresh={onRefresh}
         />

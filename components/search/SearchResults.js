@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,10 +16,8 @@ import LineChips from '../common/LineChips';
 import MainButton from '../common/MainButton';
 import Message from '../common/Message';
 import Shimmer from '../common/Shimmer';
+import StopList from '../common/StopList';
 import { StopsAwaited } from '../nearby/NearbyNotices';
-
-// The best match is always on top, so the list must not follow a row that moves down.
-const STAY_AT_TOP = { disabled: true };
 
 // Every keystroke draws a screenful of these, so each has as few views as it can.
 const Result = memo(function Result({ place, onPlace }) {
@@ -78,12 +75,11 @@ function SearchResults({ query, onClear }) {
 
     return (
         <View dataSet={{ query }} style={styles.results}>
-            <FlashList
+            <StopList
                 data={results}
                 keyExtractor={keyOf}
                 renderItem={renderItem}
                 drawDistance={0}
-                maintainVisibleContentPosition={STAY_AT_TOP}
                 keyboardShouldPersistTaps='handled'
                 onScrollBeginDrag={Keyboard.dismiss}
                 ListEmptyComponent={hasStops ? <Message body={t('search.nothing')} /> : <StopsAwaited />}

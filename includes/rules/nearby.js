@@ -1,4 +1,4 @@
-import { metresBetween } from './distance';
+import { metresBetween, placesWithin } from './distance';
 import { MINUTE } from './time';
 
 const WALKING_DISTANCE = 500;
@@ -9,31 +9,16 @@ const FAR_AWAY = 5000;
 const TWIN_DISTANCE = 80;
 const FIX_LASTS = 2 * MINUTE;
 const WORST_ACCURACY = 100;
-// Slightly low, so that a box drawn with it always holds the circle.
-const METRES_PER_DEGREE = 110_000;
 const SEARCH_RADII = [WALKING_DISTANCE, 2000, 8000, 32_000, Infinity];
 
 export const CITY_CENTRE = { lat: 1.2931, lon: 103.852 };
-
-function stopsWithin(stops, position, radius) {
-    const latSpan = radius / METRES_PER_DEGREE;
-    const lonSpan = latSpan / Math.cos(position.lat * Math.PI / 180);
-    const [south, north] = [position.lat - latSpan, position.lat + latSpan];
-    const [west, east] = [position.lon - lonSpan, position.lon + lonSpan];
-
-    return stops
-        .filter(({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east)
-        .map(stop => ({ stop, distanceM: metresBetween(position, stop) }))
-        .filter(({ distanceM }) => distanceM <= radius)
-        .sort((a, b) => a.distanceM - b.distanceM);
-}
 
 /** `{stop, distanceM}` for each stop within walking distance, nearest first, or for the nearest three if none is. */
 export function stopsAround(stops, position) {
     let found = [];
 
     for (const radius of SEARCH_RADII) {
-        found = stopsWithin(stops, position, radius);
+        found = placesWithin(stops, position, radius).map(({ place, distanceM }) => ({ stop: place, distanceM }));
         if (radius === WALKING_DISTANCE && found.length > 0) return found;
         if (found.length >= FEWEST_STOPS) break;
     }

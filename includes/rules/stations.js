@@ -1,7 +1,6 @@
-import { metresBetween } from './distance';
+import { placesWithin } from './distance';
 import network from '../../assets/stations.json';
 
-const METRES_PER_DEGREE = 111000;
 // A station's position is its middle, and its exits reach well beyond that.
 const BESIDE_M = 120;
 const BESIDE_WHEN_NAMED_M = 450;
@@ -26,16 +25,8 @@ const byCode = new Map(STATIONS.flatMap(station => station.codes.map(code => [co
 export const findStation = code => byCode.get(String(code).toUpperCase().replace(/[\s-]/g, '').replace(/^([A-Z]+)0+/, '$1'));
 
 /** `[{station, distanceM}]`, nearest first. */
-export function stationsWithin(position, metres) {
-    // So near the equator a degree is as long each way, and a box spares most of the trigonometry.
-    const reach = metres / METRES_PER_DEGREE;
-
-    return STATIONS
-        .filter(({ lat, lon }) => Math.abs(lat - position.lat) <= reach && Math.abs(lon - position.lon) <= reach)
-        .map(station => ({ station, distanceM: metresBetween(position, station) }))
-        .filter(({ distanceM }) => distanceM <= metres)
-        .sort((a, b) => a.distanceM - b.distanceM);
-}
+export const stationsWithin = (position, metres) =>
+    placesWithin(STATIONS, position, metres).map(({ place, distanceM }) => ({ station: place, distanceM }));
 
 const lettersOf = text => text.toLowerCase().replace(/[^a-z]/g, '');
 

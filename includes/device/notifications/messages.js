@@ -1,25 +1,22 @@
 import { clockTime, MINUTE } from '../../rules/time';
 import { t } from '../../text';
+import { joinDetails, spokenBus } from '../../text/phrases';
 
-const joined = parts => parts.filter(Boolean).join(' · ');
-
-function busName({ serviceNo, destinationName }) {
-    return destinationName ? t('alerts.busTo', { serviceNo, destination: destinationName }) : t('alerts.bus', { serviceNo });
-}
+const busName = ({ serviceNo, destinationName }) => spokenBus({ serviceNo, destination: destinationName });
 
 function message(id, alert, headline) {
-    const details = joined([
+    const details = joinDetails(
         alert.load && t(`load.${alert.load}`),
         alert.stopsAway !== null && t('stopsAway', { count: alert.stopsAway }),
         !alert.monitored && t('alerts.timetabled'),
         t('alerts.asOf', { time: clockTime(alert.seenAt) })
-    ]);
+    );
 
     return {
         id,
         stopCode: alert.stopCode,
-        title: joined([alert.sample && t('sampleData'), ...headline]),
-        body: joined([alert.stopName, details])
+        title: joinDetails(alert.sample && t('sampleData'), ...headline),
+        body: joinDetails(alert.stopName, details)
     };
 }
 

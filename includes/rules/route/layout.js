@@ -1,7 +1,6 @@
+import { METRES_PER_DEGREE } from '../distance';
 import { hopSeconds } from './timing';
 
-// Singapore is so small and so near the equator that a flat grid is right to 0.1%.
-const METRES_PER_DEGREE = 111195;
 // The table gives distances to 0.1 km, so a true hop can seem this much shorter than the straight line.
 const ROUNDING = 150;
 // What stands in for a distance that is missing or impossible.
@@ -11,6 +10,7 @@ const USUAL_HOP = 400;
 const WORST_DETOUR = 3;
 const LONGEST_TURN = 5000;
 
+// Singapore is so small and so near the equator that a flat grid is right to 0.1%.
 export const toPoint = ({ lat, lon }) => ({ x: lon * METRES_PER_DEGREE, y: lat * METRES_PER_DEGREE });
 export const gap = (a, b) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 

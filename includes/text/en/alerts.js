@@ -1,8 +1,6 @@
 export default {
     alertChannel: 'Bus alerts',
     countdownChannel: 'Bus countdown',
-    bus: 'Bus %{serviceNo}',
-    busTo: 'Bus %{serviceNo} to %{destination}',
     coming: '%{bus} is due at %{time}',
     came: '%{bus} has reached the stop',
     wasDue: '%{bus} was due at %{time}',
