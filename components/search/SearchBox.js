@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { t } from '../../includes/text';
-import { RADIUS, SPACE, themed, useColours } from '../../includes/theme';
+import { RADIUS, SPACE, themed, TOUCH_TARGET, useColours } from '../../includes/theme';
 import { deferred } from '../app/deferred';
 import Icon from '../common/Icon';
 import RoundButton from '../common/RoundButton';
@@ -15,12 +15,18 @@ export default function SearchBox({ autoFocus = false, above, children }) {
     const colours = useColours();
     const [text, setText] = useState('');
     const [used, setUsed] = useState(autoFocus);
+    const [focused, setFocused] = useState(false);
     const query = text.trim();
+
+    function onFocus() {
+        setUsed(true);
+        setFocused(true);
+    }
 
     return (
         <>
             {query === '' && above}
-            <View style={styles.field}>
+            <View style={[styles.field, focused && styles.focused]}>
                 <Icon name='magnify' tone='muted' />
                 <TextInput
                     testID='search-input'
@@ -33,7 +39,8 @@ export default function SearchBox({ autoFocus = false, above, children }) {
                     enterKeyHint='search'
                     value={text}
                     onChangeText={setText}
-                    onFocus={() => setUsed(true)}
+                    onFocus={onFocus}
+                    onBlur={() => setFocused(false)}
                     style={styles.input}
                 />
                 {text !== '' && <RoundButton plain icon='close' label={t('search.clear')} onPress={() => setText('')} />}
@@ -53,12 +60,15 @@ const useStyles = themed(colours => StyleSheet.create({
         paddingLeft: SPACE.card,
         paddingRight: 4,
         borderRadius: RADIUS.round,
+        borderWidth: 2,
+        borderColor: colours.row,
         backgroundColor: colours.row
     },
+    focused: { borderColor: colours.accent },
     input: {
         flex: 1,
         minWidth: 0,
-        minHeight: 48,
+        minHeight: TOUCH_TARGET,
         paddingHorizontal: SPACE.row,
         fontSize: 16,
         color: colours.text,
