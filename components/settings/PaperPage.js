@@ -1,6 +1,8 @@
 import { useContext, useMemo } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
+// Paper's Babel plugin cannot find these, and would bundle and run all of Paper for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 import { SchemeContext } from '../../includes/theme';
 import { paperTheme } from '../../includes/theme/libraryThemes';
