@@ -54,10 +54,10 @@ function LeadPicker({ value, onChange }) {
 }
 
 /** `pick` is the row's `key` and the bus's `index` when its bell was tapped. Polls may shift it while this is open. */
-export default function AlertSetup({ stop, pick, rows, live, onClose }) {
+export default function AlertSetup({ stop, services, pick, rows, live, onClose }) {
     const styles = useStyles();
     const rowStyles = useRowStyles();
-    const { board, row, poll } = useServicePoll(stop.code, pick.key);
+    const { board, row, poll } = useServicePoll(services, pick.key);
     const index = useFollowedBus(pick, poll);
     const shownRow = rows.find(({ key }) => key === pick.key);
     const slot = shownRow?.slots.find(shown => shown.index === index);

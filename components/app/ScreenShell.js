@@ -34,5 +34,6 @@ export default function ScreenShell({ children }) {
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 }
+    // The tabs turn a hidden screen's `pointerEvents` off, and a browser would restyle every row that inherits it.
+    fill: { flex: 1, pointerEvents: 'auto' }
 });

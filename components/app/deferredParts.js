@@ -1,4 +1,6 @@
-// Everything that the first times do not need. It is one file in a browser, because Metro would load whatever two
+import { buildSheets } from '../../includes/theme';
+
+// Everything that the first times do not need. It is one file in a browser, because Metro loads whatever two
 // such files share at the start. Each part still runs only when it is first asked for.
 export const PARTS = {
     AboutScreen: () => require('../settings/AboutScreen').default,
@@ -17,10 +19,12 @@ export const PARTS = {
 /** The same code in the order that riders are likely to need it, with the large libraries as steps of their own. */
 export const WARM_UP = [
     PARTS.AlertSetup,
+    buildSheets,
     PARTS.SearchResults,
     () => require('react-native-worklets'),
     () => require('react-native-reanimated'),
     () => require('react-native-gesture-handler'),
     () => require('react-native-sortables'),
-    ...Object.values(PARTS)
+    ...Object.values(PARTS),
+    buildSheets
 ];

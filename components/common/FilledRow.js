@@ -1,5 +1,6 @@
 import { Platform, StyleSheet } from 'react-native';
 
+import { FLAT } from './flat';
 import Tap from './Tap';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 
@@ -26,5 +27,5 @@ export const useRowStyles = themed(colours => StyleSheet.create({
         ...Platform.select({ web: { contain: 'content' } })
     },
     greyed: { backgroundColor: colours.offlineFill },
-    name: { flexGrow: 1, flexShrink: 1, flexBasis: 72, paddingRight: 4 }
+    name: { ...FLAT, flexGrow: 1, flexShrink: 1, flexBasis: 72, paddingRight: 4 }
 }));

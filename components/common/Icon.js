@@ -1,6 +1,7 @@
 import { createElement, memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FLAT } from './flat';
 import { useColours } from '../../includes/theme';
 import { useDeferred } from '../app/deferred';
 
@@ -8,9 +9,13 @@ import { useDeferred } from '../app/deferred';
 function Icon({ name, size = 24, tone = 'text' }) {
     const Glyph = useDeferred('Glyph');
     const color = useColours()[tone];
-    const box = { width: size, height: size };
+    const box = [styles.flat, { width: size, height: size }];
 
     return Glyph ? createElement(Glyph, { name, size, color, 'style': box, 'aria-hidden': true }) : <View style={box} />;
 }
 
 export default memo(Icon);
+
+const styles = StyleSheet.create({
+    flat: { ...FLAT }
+});

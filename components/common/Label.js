@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
+import { FLAT } from './flat';
 import { themed } from '../../includes/theme';
 
 /** All text. `kind` is its size and weight, and `tone` names a colour of the palette. */
@@ -8,7 +9,7 @@ export default function Label({ kind = 'body', tone = 'text', style, ...props })
 }
 
 const useTones = themed(colours => StyleSheet.create(
-    Object.fromEntries(Object.entries(colours).map(([tone, color]) => [tone, { color }]))
+    Object.fromEntries(Object.entries(colours).map(([tone, color]) => [tone, { ...FLAT, color }]))
 ));
 
 const kinds = StyleSheet.create({

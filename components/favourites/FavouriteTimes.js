@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { favouriteLabel } from '../../includes/live/favourites';
@@ -23,10 +24,8 @@ function Plain({ title, note, ...props }) {
     );
 }
 
-/** A saved bus, with a line for each direction in which it leaves the stop. */
-function SavedBus({ stop, serviceNo, label, onScreen, ...props }) {
-    const view = useStopView(stop.code, onScreen);
-    const rows = view.rows.filter(row => row.serviceNo === serviceNo);
+const BusRow = memo(function BusRow({ stop, label, view, ...props }) {
+    const { rows } = view;
     const live = view.source === 'live';
     const awaited = isAwaited(view.source);
     const about = joinDetails(stop.description, stop.code, view.updated && updatedText(view.updated));
@@ -45,6 +44,13 @@ function SavedBus({ stop, serviceNo, label, onScreen, ...props }) {
             </Label>
         </FilledRow>
     );
+});
+
+/** A saved bus, with a line for each direction in which it leaves the stop. */
+function SavedBus({ serviceNo, onScreen, ...props }) {
+    const pick = useCallback(view => ({ ...view, rows: view.rows.filter(row => row.serviceNo === serviceNo) }), [serviceNo]);
+
+    return <BusRow view={useStopView(props.stop.code, onScreen, pick)} {...props} />;
 }
 
 /** A favourite with its live times or crowd levels. One that has gone from the tables keeps its place and says so. */

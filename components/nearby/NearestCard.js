@@ -58,13 +58,13 @@ function Aside({ title, detail, icon, onPress }) {
 
 /** The stop across the road, which may well be the one that the rider is at. */
 function Twin({ stop }) {
-    const { rows } = useStopView(stop.code, useOnScreen());
+    const towards = useStopView(stop.code, useOnScreen(), towardsText);
 
     return (
         <Aside
             icon='swap-horizontal'
             title={t('nearby.twin', { name: stop.description })}
-            detail={joinDetails(stop.code, towardsText(rows))}
+            detail={joinDetails(stop.code, towards)}
             onPress={() => openStop(stop.code)}
         />
     );
@@ -77,7 +77,7 @@ function NearestCard({ stop, distanceM, twin }) {
     const isPlace = useNearby(nearby => nearby.isPlace);
     const count = useGradual(view.rows.length, ROWS_ON_SCREEN);
     useRoutesAhead(view.rows);
-    const towards = twin && towardsText(view.rows);
+    const towards = twin && towardsText(view);
 
     return (
         <Card testID='nearest-stop'>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import Rail, { RAIL_WIDTH } from './Rail';
@@ -21,8 +21,12 @@ export default function BusMarker({ bus: { nextIndex, fraction, stopsAway }, ser
     const moving = useMotion();
     const along = nextIndex + fraction;
     const [shown] = useState(() => new Animated.Value(along));
+    const target = useRef(along);
 
     useEffect(() => {
+        // A glide to where the bus already is would still draw every frame.
+        if (target.current === along) return;
+        target.current = along;
         Animated.timing(shown, { toValue: along, duration: moving ? GLIDE : 0, useNativeDriver: NATIVE_DRIVER }).start();
     }, [along, moving, shown]);
 
@@ -44,7 +48,7 @@ export default function BusMarker({ bus: { nextIndex, fraction, stopsAway }, ser
             aria-label={joinSpoken(name, away, slot.load && t(`spoken.load.${slot.load}`), !live && t('spoken.notLive'))}
             style={styles.hop}
         >
-            <View style={styles.rail}><Rail /></View>
+            <Rail />
             <Animated.View style={[styles.marker, { transform: [{ translateY }] }]}>
                 <View style={[styles.badge, chosen && styles.chosen, !live && styles.stale]}>
                     <Icon name='bus' size={17} tone={chosen || !live ? 'card' : 'text'} />
@@ -61,7 +65,6 @@ export default function BusMarker({ bus: { nextIndex, fraction, stopsAway }, ser
 
 const useStyles = themed(colours => StyleSheet.create({
     hop: { zIndex: 1, paddingVertical: TRAVEL / 2 - 2 },
-    rail: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row' },
     marker: { flexDirection: 'row', alignItems: 'center' },
     badge: {
         width: BADGE,

@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BusMarker from './BusMarker';
-import Rail from './Rail';
+import Rail, { RAIL_WIDTH } from './Rail';
 import RouteStop from './RouteStop';
 import { useAtNow } from '../../includes/live/clock';
 import { approachLine } from '../../includes/rules/routeLine';
@@ -91,5 +91,5 @@ export default function RouteLine({ trace, buses, live, reveal: { busRef, stopRe
 }
 
 const styles = StyleSheet.create({
-    fold: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET }
+    fold: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingLeft: RAIL_WIDTH }
 });

@@ -1,13 +1,14 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Rail from './Rail';
+import Rail, { RAIL_WIDTH } from './Rail';
 import { useStop } from '../../includes/live/tables';
 import { stationBeside } from '../../includes/rules/stations';
 import { t } from '../../includes/text';
 import { joinDetails, joinSpoken } from '../../includes/text/phrases';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import { openStop } from '../app/actions';
+import { FLAT } from '../common/flat';
 import Label from '../common/Label';
 import LineChips from '../common/LineChips';
 import Tap from '../common/Tap';
@@ -38,17 +39,12 @@ function RouteStop({ stopCode, here = false, first, last, minutes, time, live, r
             onPress={() => openStop(stopCode)}
             style={[styles.stop, here && styles.here]}
         >
-            <Rail first={first} last={last}>
-                <View style={[styles.dot, here && styles.dotHere]} />
-            </Rail>
+            <Rail first={first} last={last} />
+            <View style={[styles.dot, here && styles.dotHere]} />
             <View style={styles.names}>
-                <Label kind={here ? 'section' : 'strong'}>{name}</Label>
-                <View style={styles.details}>
-                    <Label kind='small' tone={here ? 'text' : 'muted'}>
-                        {joinDetails(stopCode, stop?.roadName)}
-                    </Label>
-                    {station && <LineChips platforms={station.platforms} />}
-                </View>
+                <Label kind={here ? 'section' : 'strong'} style={styles.name}>{name}</Label>
+                <Label kind='small' tone={here ? 'text' : 'muted'}>{joinDetails(stopCode, stop?.roadName)}</Label>
+                {station && <LineChips platforms={station.platforms} />}
             </View>
             {here && <Label kind='tag'>{t('route.thisStop')}</Label>}
             {time && (
@@ -67,12 +63,23 @@ function RouteStop({ stopCode, here = false, first, last, minutes, time, live, r
 
 export default memo(RouteStop);
 
+const dotOf = size => ({ width: size, height: size, marginHorizontal: (RAIL_WIDTH - size) / 2, borderRadius: size / 2 });
+
 const useStyles = themed(colours => StyleSheet.create({
     stop: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET, paddingRight: SPACE.block },
     here: { borderRadius: RADIUS.row, backgroundColor: colours.accentFill },
-    dot: { width: 12, height: 12, borderRadius: 6, borderWidth: 3, borderColor: colours.outline, backgroundColor: colours.card },
-    dotHere: { width: 20, height: 20, borderRadius: 10, borderWidth: 6, borderColor: colours.accent },
-    names: { flex: 1, paddingVertical: 5, paddingRight: SPACE.row },
-    details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-    estimate: { alignItems: 'flex-end' }
+    dot: { ...dotOf(12), borderWidth: 3, borderColor: colours.outline, backgroundColor: colours.card },
+    dotHere: { ...dotOf(20), borderWidth: 6, borderColor: colours.accent },
+    names: {
+        ...FLAT,
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 6,
+        paddingVertical: 5,
+        paddingRight: SPACE.row
+    },
+    name: { width: '100%' },
+    estimate: { ...FLAT, alignItems: 'flex-end' }
 }));

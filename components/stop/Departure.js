@@ -3,6 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { t } from '../../includes/text';
 import { visitText } from '../../includes/text/phrases';
+import { FLAT } from '../common/flat';
 import Label from '../common/Label';
 import LevelMark, { LEVELS } from '../common/LevelMark';
 
@@ -11,16 +12,16 @@ const COLUMN_WIDTH = 70;
 // Three columns must fit the narrowest phone.
 const LARGEST_TEXT = 1.6;
 
-/** A row's three aligned columns. `children(slot)` draws a bus, and an unused slot shows a dash. */
-export function Columns({ slots, children }) {
+/** A row's three aligned columns. `children(slot)` draws a bus in one with this `testID`, and an unused slot shows a dash. */
+export function Columns({ slots, testID, children }) {
     return (
         <View style={[styles.columns, { flexBasis: SLOTS.length * COLUMN_WIDTH * PixelRatio.getFontScale() }]}>
             {SLOTS.map(place => (
-                <View key={place} style={styles.column}>
+                <View key={place} testID={slots[place] ? testID : 'departure'} style={styles.column}>
                     {slots[place] ? children(slots[place]) : (
-                        <View testID='departure' style={styles.empty}>
-                            <Label kind='minutes' tone='muted' maxFontSizeMultiplier={LARGEST_TEXT}>{t('noTime')}</Label>
-                        </View>
+                        <Label kind='minutes' tone='muted' maxFontSizeMultiplier={LARGEST_TEXT} style={styles.time}>
+                            {t('noTime')}
+                        </Label>
                     )}
                 </View>
             ))}
@@ -65,11 +66,10 @@ function Departure({ slot, live }) {
 export default memo(Departure);
 
 const styles = StyleSheet.create({
-    columns: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
-    column: { flex: 1 },
-    empty: { alignItems: 'center' },
+    columns: { ...FLAT, flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
+    column: { ...FLAT, flex: 1 },
     time: { textAlign: 'center' },
     scheduled: { fontStyle: 'italic' },
-    load: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 3 },
+    load: { ...FLAT, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 3 },
     caption: { flexShrink: 1, textAlign: 'center' }
 });

@@ -1,4 +1,4 @@
-import { Fragment, useCallback, useRef, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import ServiceRow, { SERVICE_ROW_HEIGHT } from './ServiceRow';
@@ -13,17 +13,20 @@ import RouteView from '../route/RouteView';
 const AlertSetup = deferred('AlertSetup');
 
 const NONE = [];
-const ROWS_AT_A_TIME = 3;
+// A screenful takes two frames.
+const ROWS_AT_FIRST = 2;
+const ROWS_AT_A_TIME = 4;
 
 const Spacer = ({ rows }) => rows > 0 && <View style={{ height: rows * (SERVICE_ROW_HEIGHT + SPACE.row) }} />;
 
 /** The Stop card's rows, one of which may have its route open beneath it. */
-export default function ServiceList({ stop, view: { rows, source }, firstOpen, refresh }) {
+export default function ServiceList({ stop, services, view: { rows, source }, firstOpen, refresh }) {
     const [open, setOpen] = useState(firstOpen ? { key: firstOpen } : null);
     const [bell, setBell] = useState(null);
-    const alerted = useAlertedBuses(stop.code);
-    const { row: openService, poll } = useServicePoll(stop.code, open?.key);
+    const alerted = useAlertedBuses(stop.code, services.rows);
+    const { row: openService, poll } = useServicePoll(services, open?.key);
     const followed = useFollowedBus(open, poll);
+    const live = source === 'live';
     const openRow = rows.find(row => row.key === open?.key);
     // With no bus picked, or once it has left, the route is that of the next bus.
     const chosen = (openRow?.slots.find(slot => slot.index === followed) ?? openRow?.slots[0])?.index ?? -1;
@@ -35,17 +38,10 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
 
     // Drawing starts at the row that the rider came for, and spreads from there.
     const anchor = Math.max(0, rows.findIndex(row => row.key === firstOpen));
-    const firstCount = firstOpen ? 1 : ROWS_AT_A_TIME;
+    const firstCount = firstOpen ? 1 : ROWS_AT_FIRST;
     const count = useGradual(rows.length + 1, firstCount, ROWS_AT_A_TIME);
     const from = Math.max(0, anchor - (count - firstCount));
     const to = anchor + count;
-
-    // A tap on the open row, or on its chosen bus, closes it.
-    const onToggle = useCallback((key, index) => setOpen({ key, index }), []);
-    const onToggleOpen = useCallback(
-        (key, index) => setOpen(index === undefined || index === chosen ? null : { key, index }), [chosen]
-    );
-    const onBell = useCallback((key, index) => setBell({ key, index }), []);
 
     return (
         <>
@@ -66,8 +62,8 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
                             open={row === openRow}
                             chosen={row === openRow ? chosen : -1}
                             alerted={alerted[row.key] ?? NONE}
-                            onToggle={row === openRow ? onToggleOpen : onToggle}
-                            onBell={onBell}
+                            onOpen={setOpen}
+                            onBell={setBell}
                         />
                         {row === openRow && (
                             <RouteView
@@ -76,7 +72,7 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
                                 service={openService}
                                 poll={poll}
                                 chosen={chosen}
-                                live={source === 'live'}
+                                live={live}
                                 reveal={reveal}
                             />
                         )}
@@ -84,7 +80,9 @@ export default function ServiceList({ stop, view: { rows, source }, firstOpen, r
                 ))}
                 <Spacer rows={rows.length - to} />
             </ScrollView>
-            {bell && <AlertSetup stop={stop} pick={bell} rows={rows} live={source === 'live'} onClose={() => setBell(null)} />}
+            {bell && (
+                <AlertSetup stop={stop} services={services} pick={bell} rows={rows} live={live} onClose={() => setBell(null)} />
+            )}
         </>
     );
 }

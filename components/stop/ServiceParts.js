@@ -5,6 +5,7 @@ import { addFavourite } from '../../includes/live/favourites';
 import { t } from '../../includes/text';
 import { rowNotes, spokenBus, spokenRow } from '../../includes/text/phrases';
 import { useRowStyles } from '../common/FilledRow';
+import { FLAT } from '../common/flat';
 import Label from '../common/Label';
 
 /** Until a reply has come, a row with no times has nothing to explain. */
@@ -54,16 +55,18 @@ export function ServiceNote({ row }) {
 /** A row's name and its three buses, with nothing in them to tap. */
 export function ServiceTimes({ row, source }) {
     const live = source === 'live';
-    const drawBus = slot => <View testID='departure'><Departure slot={slot} live={live} /></View>;
+    const drawBus = slot => <Departure slot={slot} live={live} />;
 
     return (
         <>
             <View style={useRowStyles().name}><ServiceName row={row} live={live} /></View>
-            {hasColumns(row, source) ? <Columns slots={row.slots}>{drawBus}</Columns> : <ServiceNote row={row} />}
+            {hasColumns(row, source)
+                ? <Columns slots={row.slots} testID='departure'>{drawBus}</Columns>
+                : <ServiceNote row={row} />}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    note: { flexGrow: 1, flexShrink: 1, flexBasis: 210, alignItems: 'center', justifyContent: 'center' }
+    note: { ...FLAT, flexGrow: 1, flexShrink: 1, flexBasis: 210, alignItems: 'center', justifyContent: 'center' }
 });

@@ -8,14 +8,16 @@ import { t } from '../../includes/text';
 import { joinSpoken, spokenBus, spokenMinutes, spokenSlot } from '../../includes/text/phrases';
 import { RADIUS, SPACE, themed, TOUCH_TARGET } from '../../includes/theme';
 import { useRowStyles } from '../common/FilledRow';
+import { FLAT } from '../common/flat';
 import Icon from '../common/Icon';
 import Tap from '../common/Tap';
 
 export const SERVICE_ROW_HEIGHT = 116;
 
 /** One bus: a tap lists its times along the route, and its bell sets an alert. `bus` is its spoken name. */
-const Bus = memo(function Bus({ rowKey, bus, slot, live, chosen, alerted, saving, onToggle, onBell }) {
+const Bus = memo(function Bus({ rowKey, bus, slot, live, chosen, alerted, saving, onOpen, onBell }) {
     const styles = useStyles();
+    const pick = { key: rowKey, index: slot.index };
     const spoken = joinSpoken(
         bus,
         spokenSlot(slot),
@@ -29,7 +31,7 @@ const Bus = memo(function Bus({ rowKey, bus, slot, live, chosen, alerted, saving
             <Tap
                 testID='departure'
                 aria-label={spoken}
-                onPress={() => onToggle(rowKey, slot.index)}
+                onPress={() => onOpen(chosen ? null : pick)}
                 style={[styles.departure, chosen && styles.chosen]}
                 {...saving}
             >
@@ -41,7 +43,7 @@ const Bus = memo(function Bus({ rowKey, bus, slot, live, chosen, alerted, saving
             </Tap>
             <Tap
                 aria-label={t(alerted ? 'bell.change' : 'bell.set', { bus, minutes: spokenMinutes(slot.minutes) })}
-                onPress={() => onBell(rowKey, slot.index)}
+                onPress={() => onBell(pick)}
                 style={styles.bell}
             >
                 <Icon name={alerted ? 'bell-ring' : 'bell-outline'} size={22} tone={alerted ? 'accent' : 'muted'} />
@@ -52,14 +54,15 @@ const Bus = memo(function Bus({ rowKey, bus, slot, live, chosen, alerted, saving
 
 /**
  * A service in the Stop card. `chosen` is the bus whose route is open, and `alerted` lists the buses with an alert,
- * both by their index in the reply.
+ * both by their index in the reply. `onOpen` is given `{key, index}`, or null when the open row or its bus is tapped.
  */
-function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell, ref }) {
+function ServiceRow({ stop, row, source, open, chosen, alerted, onOpen, onBell, ref }) {
     const styles = useStyles();
     const rowStyles = useRowStyles();
     const saved = useIsFavourite(busFavourite(stop, row.serviceNo));
     const saving = useMemo(() => saveOnLongPress(stop, row.serviceNo), [stop, row.serviceNo]);
     const live = source === 'live';
+    const toggle = () => onOpen(open ? null : { key: row.key });
 
     const drawBus = slot => (
         <Bus
@@ -70,7 +73,7 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
             chosen={slot.index === chosen}
             alerted={alerted.includes(slot.index)}
             saving={saving}
-            onToggle={onToggle}
+            onOpen={onOpen}
             onBell={onBell}
         />
     );
@@ -81,7 +84,7 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
                 aria-label={spokenService(row, source)}
                 aria-expanded={open}
                 accessibilityHint={t('route.open')}
-                onPress={() => onToggle(row.key)}
+                onPress={toggle}
                 style={[rowStyles.name, styles.name]}
                 {...saving}
             >
@@ -98,7 +101,7 @@ function ServiceRow({ stop, row, source, open, chosen, alerted, onToggle, onBell
                     accessible={false}
                     role={undefined}
                     tabIndex={-1}
-                    onPress={() => onToggle(row.key)}
+                    onPress={toggle}
                     style={styles.note}
                     {...saving}
                 >
@@ -114,10 +117,11 @@ export default memo(ServiceRow);
 const useStyles = themed(colours => StyleSheet.create({
     row: { alignItems: 'stretch', marginBottom: SPACE.row, paddingTop: 6, paddingBottom: 0 },
     name: { minHeight: TOUCH_TARGET, paddingTop: 4, paddingBottom: SPACE.row },
-    marks: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginLeft: -4 },
-    departure: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingBottom: 4, borderRadius: RADIUS.pill },
+    marks: { ...FLAT, flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginLeft: -4 },
+    departure: { ...FLAT, flexGrow: 1, minHeight: TOUCH_TARGET, paddingBottom: 4, borderRadius: RADIUS.pill },
     chosen: { backgroundColor: colours.card },
     vehicle: {
+        ...FLAT,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
@@ -125,6 +129,6 @@ const useStyles = themed(colours => StyleSheet.create({
         columnGap: 2,
         marginTop: 2
     },
-    bell: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-    note: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 210, minHeight: TOUCH_TARGET, paddingBottom: 6 }
+    bell: { ...FLAT, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+    note: { ...FLAT, flexDirection: 'row', flexGrow: 1, flexShrink: 1, flexBasis: 210, minHeight: TOUCH_TARGET, paddingBottom: 6 }
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ServiceList from './ServiceList';
 import { SourcePills, StopNotes } from './StopStatus';
-import { useStopView } from '../../includes/live/stopView';
+import { useServicesView, useStopServices } from '../../includes/live/stopView';
 import { useStop, useTables } from '../../includes/live/tables';
 import { t } from '../../includes/text';
 import { joinDetails } from '../../includes/text/phrases';
@@ -19,7 +19,8 @@ import { useRefresh } from '../common/useRefresh';
 export default function StopCard({ stopCode, service, onScreen, onClose }) {
     const listed = useStop(stopCode);
     const hasStops = useTables(tables => tables.stops.length > 0);
-    const view = useStopView(stopCode, onScreen);
+    const services = useStopServices(stopCode, onScreen);
+    const view = useServicesView(services);
     const refresh = useRefresh();
     // A link can come before the table of stops, and a new stop can have buses before the table has it.
     const stop = useMemo(() => listed ?? { code: stopCode, description: t('stop.code', { code: stopCode }) }, [listed, stopCode]);
@@ -42,7 +43,7 @@ export default function StopCard({ stopCode, service, onScreen, onClose }) {
                 </Pills>
                 <StopNotes view={view} />
             </View>
-            <ServiceList stop={stop} view={view} firstOpen={service} refresh={refresh} />
+            <ServiceList stop={stop} services={services} view={view} firstOpen={service} refresh={refresh} />
         </View>
     );
 }

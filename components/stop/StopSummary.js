@@ -9,22 +9,22 @@ import { t } from '../../includes/text';
 import { joinDetails, joinSpoken, spokenBus, spokenSlot, updatedText } from '../../includes/text/phrases';
 import { openStop } from '../app/actions';
 import FilledRow, { useRowStyles } from '../common/FilledRow';
+import { FLAT } from '../common/flat';
 import Label from '../common/Label';
 
-export function towardsText(rows) {
+export function towardsText({ rows }) {
     const destinations = mainDestinations(rows);
 
     return destinations.length > 0 && t('towards', { destinations: destinations.join(', ') });
 }
 
-/** A stop with its next three buses of any service. */
-function StopSummary({ stop, detail, onScreen, ...props }) {
+const summarise = ({ rows, ...view }) => ({ ...view, buses: soonestBuses(rows), towards: towardsText({ rows }) });
+
+const SummaryRow = memo(function SummaryRow({ stop, detail, summary: { buses, towards, source, updated, noBuses }, ...props }) {
     const rowStyles = useRowStyles();
-    const { rows, source, updated, noBuses } = useStopView(stop.code, onScreen);
-    const buses = soonestBuses(rows);
     const live = source === 'live';
     const where = joinDetails(detail, stop.code);
-    const about = joinDetails(updated && updatedText(updated), towardsText(rows));
+    const about = joinDetails(updated && updatedText(updated), towards);
     const note = buses.length === 0 && !isAwaited(source) && t(noBuses ? 'noBuses' : 'noEstimate');
 
     return (
@@ -71,6 +71,11 @@ function StopSummary({ stop, detail, onScreen, ...props }) {
             )}
         </FilledRow>
     );
+});
+
+/** A stop with its next three buses of any service. Each poll runs this, and the row is drawn only if they differ. */
+function StopSummary({ onScreen, ...props }) {
+    return <SummaryRow summary={useStopView(props.stop.code, onScreen, summarise)} {...props} />;
 }
 
 export default memo(StopSummary);
@@ -78,6 +83,7 @@ export default memo(StopSummary);
 const styles = StyleSheet.create({
     service: { textAlign: 'center' },
     heading: {
+        ...FLAT,
         width: '100%',
         flexDirection: 'row',
         flexWrap: 'wrap',

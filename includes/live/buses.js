@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 
 import { useAlerts } from './alerts';
-import { useStopServices } from './stopView';
 import { useRoutes, useTables } from './tables';
 import { findAlert } from '../rules/alerts';
 import { followBus } from '../rules/followBus';
@@ -10,9 +9,8 @@ import { carryBuses } from '../rules/routeLine';
 
 const NONE = [];
 
-/** One row of a stop: the `board`, the `row`, and its buses as a `poll` of `{departures, receivedAt}`. */
-export function useServicePoll(stopCode, rowKey) {
-    const { polls: { board }, rows } = useStopServices(stopCode, false);
+/** One row of a stop's services: the `board`, the `row`, and its buses as a `poll` of `{departures, receivedAt}`. */
+export function useServicePoll({ polls: { board }, rows }, rowKey) {
     const row = rows.find(({ key }) => key === rowKey);
     const departures = row?.service?.departures ?? NONE;
     const receivedAt = board?.receivedAt ?? 0;
@@ -52,8 +50,7 @@ export function useBusesOnRoute(stopCode, serviceNo, poll) {
 }
 
 /** For each row of a stop that has alerts, by its key, the indexes of the buses that they are on. */
-export function useAlertedBuses(stopCode) {
-    const { rows } = useStopServices(stopCode, false);
+export function useAlertedBuses(stopCode, rows) {
     const active = useAlerts(alerts => alerts.active);
 
     return useMemo(() => Object.fromEntries(rows.map(({ key, serviceNo, service }) => [

@@ -19,9 +19,13 @@ export function useStopServices(stopCode, onScreen) {
     return { polls, rows: useMemo(() => listServices(services ?? [], calls), [services, calls]) };
 }
 
-/** What a stop shows now: its `rows`, and the `source` and age of their times. */
-export function useStopView(stopCode, onScreen) {
-    const { polls, rows } = useStopServices(stopCode, onScreen);
+const whole = view => view;
+
+/**
+ * What a stop's services show now: their `rows`, and the `source` and age of their times. A reader that shows only
+ * a part gives `pick(view)`, and is drawn again only when that part changes.
+ */
+export function useServicesView({ polls, rows }, pick = whole) {
     const stopsByCode = useTables(tables => tables.stopsByCode);
 
     return useAtNow(useCallback(now => {
@@ -29,12 +33,14 @@ export function useStopView(stopCode, onScreen) {
         const source = sourceOf(polls, now);
         const shown = rows.map(row => viewRow(row, board?.receivedAt ?? 0, namesFrom(stopsByCode), now));
 
-        return {
+        return pick({
             rows: shown,
             source,
             updated: board && source !== 'live' ? { at: board.receivedAt, today: isSameDay(board.receivedAt, now) } : null,
             keyRefused: isKeyToBlame(polls),
             noBuses: source === 'live' && shown.every(row => row.slots.length === 0)
-        };
-    }, [polls, rows, stopsByCode]));
+        });
+    }, [polls, rows, stopsByCode, pick]));
 }
+
+export const useStopView = (stopCode, onScreen, pick) => useServicesView(useStopServices(stopCode, onScreen), pick);

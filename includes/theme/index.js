@@ -12,12 +12,18 @@ export const SchemeContext = createContext('light');
 
 export const useColours = () => PALETTES[useContext(SchemeContext)];
 
+const sheetMakers = [];
+
 /** Makes a hook that gives `makeStyles(colours)` for the scheme in use. Each sheet is built once. */
 export function themed(makeStyles) {
     const sheets = {};
     const sheetFor = scheme => (sheets[scheme] ??= makeStyles(PALETTES[scheme]));
+    sheetMakers.push(sheetFor);
 
     return function useStyles() {
         return sheetFor(useContext(SchemeContext));
     };
 }
+
+/** Builds the sheets of all the code that has run, so that no tap has to. */
+export const buildSheets = () => sheetMakers.forEach(sheetFor => Object.keys(PALETTES).forEach(sheetFor));

@@ -49,7 +49,7 @@ export default {
         estimateHours: '~%{hours} h %{minutes} min',
         spokenEstimate: 'estimated at %{time}',
         places: ['1st', '2nd', '3rd'],
-        bus: '%{place} bus %{serviceNo}',
+        bus: 'Bus %{serviceNo} (%{place})',
         saveBus: 'Save bus %{serviceNo} at this stop',
         noPosition: 'This bus has no live position yet, so its time is from the timetable.',
         noSignal: 'LTA has no position for this bus right now.',

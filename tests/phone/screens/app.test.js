@@ -1,74 +1,39 @@
-import 'react-native-gesture-handler/jestSetup';
-
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import * as Location from 'expo-location';
-import * as SecureStore from 'expo-secure-store';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import App from '../../../App';
 import { DATAMALL_URL } from '../../../includes/rules/connection';
 import { toRegion } from '../../../includes/rules/mapView';
-import { dataMall, KEY, resetDataMall, setSwitches } from '../../support/fakeDataMall';
-import { resetCentre } from '../../support/fakeNotificationCentre';
-import { disk } from '../../support/fakeSqlite';
+import { t } from '../../../includes/text';
+import { dataMall, KEY } from '../../support/fakeDataMall';
+import { button, openApp, press, SIZE, wait } from '../../support/phoneScreens';
 
-// The phone's own files, which a browser never runs, drawn from the real App. Native modules are stand-ins.
-jest.mock('axios', () => require('../../support/fakeDataMall').axios);
-jest.mock('expo-sqlite', () => require('../../support/fakeSqlite'));
-jest.mock('expo-crypto', () => require('node:crypto'));
-jest.mock('expo-notifications', () => require('../../support/fakeNotificationCentre').expoNotifications);
-jest.mock('react-native-notify-kit', () => require('../../support/fakeNotificationCentre').notifyKit);
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: { hasGoogleMapsKey: true } } }));
-jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null), setItemAsync: jest.fn() }));
-jest.mock('expo-location', () => ({
-    Accuracy: { High: 4 },
-    getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
-    getLastKnownPositionAsync: async () => ({
-        coords: { latitude: 1.2932, longitude: 103.8521, accuracy: 300 },
-        timestamp: Date.now()
-    }),
-    watchPositionAsync: jest.fn(async () => ({ remove() {} })),
-    watchHeadingAsync: jest.fn(async () => ({ remove() {} }))
-}));
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
-jest.mock('../../../includes/device/widget', () => ({ hasWidget: false }));
+// These are the stand-ins only once phoneScreens has run.
+const Location = require('expo-location');
+const SecureStore = require('expo-secure-store');
 
-const SIZE = { width: 390, height: 700 };
-
-async function wait(milliseconds) {
-    for (let waited = 0; waited < milliseconds; waited += 100) await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
-async function press(target) {
-    fireEvent.press(target);
-    await wait(1000);
-}
-
-const button = name => screen.getByRole('button', { name });
 const marker = name => screen.UNSAFE_getAllByType('Marker').find(({ props }) => name.test(props.accessibilityLabel));
 const fillsOf = node => [
     ...new Set(node.findAll(({ props }) => /^#/.test(props.fill?.toString())).map(({ props }) => props.fill))
 ];
 
 test(`Check 9, M6: on ${Platform.OS}, a build goes from its key to times, a route, an alert, the map and favourites`, async () => {
-    await disk.engine;
-    jest.useFakeTimers({ now: Date.parse('2026-08-24T08:00:00+08:00'), doNotFake: ['nextTick', 'setImmediate'] });
-    require('react-native').Dimensions.set({ window: { ...SIZE, scale: 2, fontScale: 1 } });
-    resetCentre({ platform: Platform.OS });
-    resetDataMall();
-    setSwitches({ script: { '06501': [{ serviceNo: '10', buses: [{ minutes: 6.9, load: 'SEA' }] }] } });
     const mapView = { animateToRegion: jest.fn() };
-    render(<App />, { createNodeMock: ({ type }) => (type === 'MapView' ? mapView : null) });
-    await wait(500);
+    await openApp(
+        { '06501': [{ serviceNo: '10', buses: [{ minutes: 6.9, load: 'SEA' }] }] },
+        { createNodeMock: ({ type }) => (type === 'MapView' ? mapView : null) }
+    );
 
     // Built without a key, it asks for one and sends nothing until it has it.
-    expect(dataMall.requests).toEqual([]);
-    SecureStore.setItemAsync.mockImplementation(async (name, key) => SecureStore.getItemAsync.mockResolvedValue(key));
+    await press(button('Save key'));
+    expect(screen.getByText(t('key.unreadable'))).toBeOnTheScreen();
+    SecureStore.setItemAsync.mockRejectedValueOnce(new Error('The keychain is locked.'));
     fireEvent.changeText(screen.getByLabelText('Account key'), ` AccountKey: ${KEY}\n`);
+    await press(button('Save key'));
+    expect(screen.getByText(t('key.storage'))).toBeOnTheScreen();
+    expect(dataMall.requests).toEqual([]);
+
+    // What was typed is still there for another try.
+    SecureStore.setItemAsync.mockImplementation(async (name, key) => SecureStore.getItemAsync.mockResolvedValue(key));
     await press(button('Save key'));
     await wait(3000);
     expect(dataMall.requests[0]).toMatchObject({ url: `${DATAMALL_URL}/BusStops`, headers: { AccountKey: KEY } });

@@ -1,0 +1,59 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
+
+import { resetDataMall, setSwitches } from './fakeDataMall';
+import { resetCentre } from './fakeNotificationCentre';
+import { disk } from './fakeSqlite';
+import App from '../../App';
+
+// The phone's own files, which a browser never runs, drawn from the real App. Native modules are stand-ins.
+jest.mock('axios', () => require('./fakeDataMall').axios);
+jest.mock('expo-sqlite', () => require('./fakeSqlite'));
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-notifications', () => require('./fakeNotificationCentre').expoNotifications);
+jest.mock('react-native-notify-kit', () => require('./fakeNotificationCentre').notifyKit);
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: { hasGoogleMapsKey: true } } }));
+jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => null), setItemAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+    Accuracy: { High: 4 },
+    getForegroundPermissionsAsync: async () => ({ status: 'granted' }),
+    getLastKnownPositionAsync: async () => ({
+        coords: { latitude: 1.2932, longitude: 103.8521, accuracy: 300 },
+        timestamp: Date.now()
+    }),
+    watchPositionAsync: jest.fn(async () => ({ remove() {} })),
+    watchHeadingAsync: jest.fn(async () => ({ remove() {} }))
+}));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('../../includes/device/widget', () => ({ hasWidget: false }));
+
+export const SIZE = { width: 390, height: 700 };
+
+export async function wait(milliseconds) {
+    for (let waited = 0; waited < milliseconds; waited += 100) await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+export async function press(target) {
+    fireEvent.press(target);
+    await wait(1000);
+}
+
+export const button = name => screen.getByRole('button', { name });
+
+/** Draws the app at stop 06501, with DataMall listing the buses of `script`. It can be done once in a test file. */
+export async function openApp(script, renderOptions) {
+    await disk.engine;
+    jest.useFakeTimers({ now: Date.parse('2026-08-24T08:00:00+08:00'), doNotFake: ['nextTick', 'setImmediate'] });
+    Dimensions.set({ window: { ...SIZE, scale: 2, fontScale: 1 } });
+    resetCentre({ platform: Platform.OS });
+    resetDataMall();
+    setSwitches({ script });
+    render(<App />, renderOptions);
+    await wait(500);
+}
