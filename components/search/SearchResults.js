@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTopFirst } from './useTopFirst';
 import { choosePlace, useNearby, useNeedsPlace } from '../../includes/live/nearby';
 import { useSearchResults } from '../../includes/live/search';
 import { useTables } from '../../includes/live/tables';
@@ -56,9 +57,7 @@ const Result = memo(function Result({ place, onPlace }) {
 // By position, so that each keystroke reuses the rows that are drawn.
 const keyOf = (place, index) => String(index);
 
-/** It is mounted as soon as the field has focus, so the index is ready by the first letter. */
-function SearchResults({ query, onClear }) {
-    const results = useSearchResults(query);
+const ResultList = memo(function ResultList({ results, onClear }) {
     const hasStops = useTables(tables => tables.stops.length > 0);
     const needsPlace = useNeedsPlace();
     const { bottom } = useSafeAreaInsets();
@@ -70,23 +69,28 @@ function SearchResults({ query, onClear }) {
     }, [onClear]);
     const renderItem = useCallback(({ item }) => <Result place={item} onPlace={needsPlace && onPlace} />, [needsPlace, onPlace]);
 
+    return (
+        <StopList
+            data={results}
+            keyExtractor={keyOf}
+            renderItem={renderItem}
+            drawDistance={0}
+            keyboardShouldPersistTaps='handled'
+            onScrollBeginDrag={Keyboard.dismiss}
+            ListEmptyComponent={hasStops ? <Message body={t('search.nothing')} /> : <StopsAwaited />}
+            contentContainerStyle={{ paddingBottom: bottom }}
+        />
+    );
+});
+
+/** It is mounted as soon as the field has focus, so the index is ready by the first letter. */
+function SearchResults({ query, onClear }) {
+    const results = useTopFirst(useSearchResults(query));
+
     if (query === '') return null;
     if (!results) return <Message><Shimmer label={t('loading')} /></Message>;
 
-    return (
-        <View dataSet={{ query }} style={styles.results}>
-            <StopList
-                data={results}
-                keyExtractor={keyOf}
-                renderItem={renderItem}
-                drawDistance={0}
-                keyboardShouldPersistTaps='handled'
-                onScrollBeginDrag={Keyboard.dismiss}
-                ListEmptyComponent={hasStops ? <Message body={t('search.nothing')} /> : <StopsAwaited />}
-                contentContainerStyle={{ paddingBottom: bottom }}
-            />
-        </View>
-    );
+    return <View dataSet={{ query }} style={styles.results}><ResultList results={results} onClear={onClear} /></View>;
 }
 
 export default memo(SearchResults);
