@@ -13,9 +13,8 @@ import RouteView from '../route/RouteView';
 const AlertSetup = deferred('AlertSetup');
 
 const NONE = [];
-// A screenful takes two frames.
-const ROWS_AT_FIRST = 2;
-const ROWS_AT_A_TIME = 4;
+// The sheet starts to rise with one row, and the next frame fills the screen.
+const ROWS_AT_A_TIME = 5;
 
 const Spacer = ({ rows }) => rows > 0 && <View style={{ height: rows * (SERVICE_ROW_HEIGHT + SPACE.row) }} />;
 
@@ -38,9 +37,8 @@ export default function ServiceList({ stop, services, view: { rows, source }, fi
 
     // Drawing starts at the row that the rider came for, and spreads from there.
     const anchor = Math.max(0, rows.findIndex(row => row.key === firstOpen));
-    const firstCount = firstOpen ? 1 : ROWS_AT_FIRST;
-    const count = useGradual(rows.length + 1, firstCount, ROWS_AT_A_TIME);
-    const from = Math.max(0, anchor - (count - firstCount));
+    const count = useGradual(rows.length, 1, ROWS_AT_A_TIME);
+    const from = Math.max(0, anchor + 1 - count);
     const to = anchor + count;
 
     return (
