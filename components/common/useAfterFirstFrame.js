@@ -2,11 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { afterPaint } from '../../includes/live/afterPaint';
 
-/** False for a component's first frame. It changes in one go, as FlashList cannot be interrupted while it renders. */
-export function useAfterFirstFrame() {
+/**
+ * False until a component has drawn its first frame with `ready` true. It changes in one go: FlashList cannot be
+ * interrupted while it renders, and a long render that could be would start again at every tick of the clock.
+ */
+export function useAfterFirstFrame(ready = true) {
     const [drawn, setDrawn] = useState(false);
 
-    useEffect(() => afterPaint(() => setDrawn(true)), []);
+    useEffect(() => (ready ? afterPaint(() => setDrawn(true)) : undefined), [ready]);
 
     return drawn;
 }

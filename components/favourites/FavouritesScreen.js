@@ -11,16 +11,18 @@ import MainButton from '../common/MainButton';
 import Message from '../common/Message';
 import Page from '../common/Page';
 import { useAfterFirstFrame } from '../common/useAfterFirstFrame';
+import { useGradual } from '../common/useGradual';
 import { StorageBanner } from '../nearby/NearbyNotices';
 import BesideStopCard from '../stop/BesideStopCard';
 
+const ROWS_AT_FIRST = 2;
 const ROWS_ON_SCREEN = 6;
 
-/** The first frame's rows. Setting up the dragging takes longer than a tab should take to open. */
+/** The first frames' rows. Setting up the dragging takes longer than a tab should take to open. */
 function StillList({ list }) {
     return (
         <View style={styles.still}>
-            {list.slice(0, ROWS_ON_SCREEN).map(favourite => (
+            {list.map(favourite => (
                 <FavouriteTimes
                     key={favourite.id}
                     favourite={favourite}
@@ -35,7 +37,8 @@ function StillList({ list }) {
 export default function FavouritesScreen() {
     const list = useFavourites(favourites => favourites.list);
     const [editing, setEditing] = useState(false);
-    const sortable = useAfterFirstFrame();
+    const count = useGradual(ROWS_ON_SCREEN, ROWS_AT_FIRST, ROWS_ON_SCREEN - ROWS_AT_FIRST);
+    const sortable = useAfterFirstFrame(count === ROWS_ON_SCREEN);
     const edit = list.length > 0 && (
         <MainButton quiet label={t(editing ? 'favourites.done' : 'favourites.edit')} onPress={() => setEditing(!editing)} />
     );
@@ -45,7 +48,9 @@ export default function FavouritesScreen() {
             <BesideStopCard>
                 <StorageBanner />
                 {list.length === 0 && <Message body={t('favourites.empty')} />}
-                {list.length > 0 && (sortable ? <FavouritesList list={list} editing={editing} /> : <StillList list={list} />)}
+                {list.length > 0 && (sortable
+                    ? <FavouritesList list={list} editing={editing} />
+                    : <StillList list={list.slice(0, count)} />)}
             </BesideStopCard>
         </Page>
     );
