@@ -12,7 +12,7 @@ import { useGradual } from '../common/useGradual';
 
 const ZOOMS = { least: 13, most: 19, named: 17 };
 const SLOP = 6;
-const MARKERS_AT_FIRST = 8;
+const MARKERS_AT_FIRST = 4;
 const MARKERS_AT_A_TIME = 40;
 
 const corner = ({ x, y }) => ({ left: x - TOUCH_TARGET / 2, top: y - TOUCH_TARGET / 2 });
