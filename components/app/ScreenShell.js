@@ -34,6 +34,6 @@ export default function ScreenShell({ children }) {
 }
 
 const styles = StyleSheet.create({
-    // The tabs turn a hidden screen's `pointerEvents` off, and a browser would restyle every row that inherits it.
+    // The tabs turn a hidden screen's `pointerEvents` off, and a browser restyles its rows sooner if none inherits that.
     fill: { flex: 1, pointerEvents: 'auto' }
 });

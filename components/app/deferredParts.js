@@ -26,5 +26,6 @@ export const WARM_UP = [
     () => require('react-native-gesture-handler'),
     () => require('react-native-sortables'),
     ...Object.values(PARTS),
+    // Again, for the parts that have run since.
     buildSheets
 ];
